@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const shippedConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = shippedConfig.transformer.getTransformOptions;
+
+module.exports = config;

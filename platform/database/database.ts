@@ -1,0 +1,71 @@
+import { createTaskQueue } from '@/domain/taskQueue';
+import { RepositoryOpenError } from '@/services/repository';
+import { runInTransaction, type SqlConnection, type SqlValue } from './connection';
+import { migrateDatabase } from './migrations';
+
+/** One connection behind one queue: overlapping transactions on a connection corrupt each other. */
+export interface Database {
+  open(): Promise<void>;
+  waitUntilIdle(): Promise<void>;
+  queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  /** For statements that always return a row, such as aggregates. */
+  queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row>;
+  /** Runs `task` alone on the connection. A task with a single write statement is atomic. */
+  runExclusive<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T>;
+  runTransaction<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T>;
+}
+
+/** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite exposes no result code. */
+const CORRUPTION_MESSAGE = /malformed|not a database/;
+
+export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
+  const enqueueTask = createTaskQueue();
+  let activeConnection: SqlConnection | null = null;
+
+  async function openMigratedConnection(): Promise<SqlConnection> {
+    const connection = await openConnection();
+    try {
+      await migrateDatabase(connection);
+      return connection;
+    } catch (error) {
+      await connection.closeAsync();
+      throw error;
+    }
+  }
+
+  function runExclusive<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T> {
+    return enqueueTask(() => {
+      if (!activeConnection) throw new Error('The database is not open');
+      return task(activeConnection);
+    });
+  }
+
+  function queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+    return runExclusive((connection) => connection.getAllAsync<Row>(sql, parameters));
+  }
+
+  async function queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row> {
+    const [row] = await queryRows<Row>(sql, parameters);
+    if (row === undefined) throw new Error(`Query returned no row: sql=${sql}`);
+    return row;
+  }
+
+  return {
+    open: () =>
+      enqueueTask(async () => {
+        activeConnection ??= await openMigratedConnection().catch(throwOpenError);
+      }),
+    waitUntilIdle: () => enqueueTask(() => Promise.resolve()),
+    queryRows,
+    queryRow,
+    runExclusive,
+    runTransaction: (task) =>
+      runExclusive((connection) => runInTransaction(connection, () => task(connection))),
+  };
+}
+
+function throwOpenError(cause: unknown): never {
+  if (cause instanceof RepositoryOpenError) throw cause;
+  const failure = CORRUPTION_MESSAGE.test(String(cause)) ? 'damaged' : 'unavailable';
+  throw new RepositoryOpenError(failure, { cause });
+}

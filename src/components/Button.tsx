@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { RADIUS, SPACING } from '@/theme/metrics';
+import type { ColorName } from '@/theme/palettes';
+import { createStyleHook } from '@/theme/styles';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'filled' | 'outlined' | 'plain' | 'danger';
+
+interface ButtonProps {
+  label: string;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
+  filled: 'onAccent',
+  outlined: 'text',
+  plain: 'accent',
+  danger: 'danger',
+};
+
+export function Button({ label, variant = 'filled', icon, onPress }: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+      {icon && <Icon name={icon} color={color} />}
+      <Text variant="rowTitle" color={color} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
+  label: { flexShrink: 1 },
+  filled: { backgroundColor: palette.accent },
+  outlined: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.outline },
+  plain: {},
+  danger: { backgroundColor: palette.dangerTint },
+}));

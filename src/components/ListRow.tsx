@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CARD_PADDING, SPACING } from '@/theme/metrics';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useTextWidth } from './useTextWidth';
+
+/** Below this text width, the icon tile gives its space to the text. */
+const MIN_WIDTH_FOR_ICON = 260;
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'onPressIn' | 'testID' | 'accessibilityActions' | 'onAccessibilityAction'
+> {
+  icon?: IconName;
+  title: string;
+  subtitle?: string;
+  /** Overrides the accessible name, which is the title and subtitle. */
+  label?: string;
+  /** Replaces the chevron. It is a sibling of the pressable area, so it can be a control. */
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  icon,
+  title,
+  subtitle,
+  label = subtitle ? `${title}, ${subtitle}` : title,
+  trailing,
+  children,
+  ...pressProps
+}: ListRowProps): ReactNode {
+  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
+  const content = (
+    <>
+      {icon && hasRoomForIcon && <IconTile name={icon} />}
+      <View style={styles.text}>
+        <Text variant="rowTitle">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+    </>
+  );
+  const contentStyle = [styles.content, trailing ? styles.contentBeforeTrailing : null];
+
+  return (
+    <View style={styles.row}>
+      {pressProps.onPress ? (
+        <Touchable {...pressProps} label={label} style={contentStyle}>
+          {content}
+          {!trailing && <Icon name="chevron-forward" size={18} color="secondaryText" />}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: SPACING.md,
+    outlineOffset: -4,
+  },
+  contentBeforeTrailing: { paddingEnd: SPACING.sm },
+  text: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.md },
+});

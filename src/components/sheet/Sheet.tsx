@@ -1,0 +1,136 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_CONTENT_WIDTH, PAGE_PADDING, RADIUS, SPACING } from '@/theme/metrics';
+import { createStyleHook } from '@/theme/styles';
+import { ToastExclusionZone } from '../toast/ToastExclusionZone';
+import { useBackButton } from '../useBackButton';
+import { SHEET_CLOSE_DURATION_MS, SheetClosingContext, useSheetActions } from './SheetHost';
+import { SheetTitle } from './SheetTitle';
+
+const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
+const CLOSE_ANIMATION = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.out(Easing.quad) };
+
+interface SheetProps {
+  title: string;
+  /** Pinned below the scrolling content, so it stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. Open it with `openSheet`. */
+export function Sheet({ title, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { closeSheet } = useSheetActions();
+  const isClosing = use(SheetClosingContext);
+  const sheetRef = useRef<BottomSheet>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  useBackButton(closeSheet);
+  useEffect(() => {
+    if (isClosing) sheetRef.current?.forceClose(CLOSE_ANIMATION);
+  }, [isClosing]);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={closeSheet}
+      style={StyleSheet.absoluteFill}
+    >
+      <BottomSheet
+        ref={sheetRef}
+        // The library's defaults make the whole sheet one accessibility element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={OPEN_ANIMATION}
+        enablePanDownToClose
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + SPACING.sm}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={closeSheet}
+        style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+      >
+        <View style={styles.body}>
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View style={[styles.content, { paddingBottom: footerHeight }]}>
+              <SheetTitle title={title} onClose={closeSheet} />
+              {children}
+            </View>
+          </BottomSheetScrollView>
+          <ToastExclusionZone
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+          >
+            {footer}
+          </ToastExclusionZone>
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      style={[props.style, useStyles().scrim]}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createStyleHook((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+    boxShadow: `0 -1px 0 ${palette.divider}`,
+  },
+  handle: {
+    width: 42,
+    height: 5,
+    alignSelf: 'center',
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.outline,
+  },
+  body: { flex: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: PAGE_PADDING },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: PAGE_PADDING,
+    paddingTop: SPACING.md,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,63 @@
+import { createContext, Fragment, type ReactNode, use, useEffect, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+export const SHEET_CLOSE_DURATION_MS = 200;
+
+interface SheetActions {
+  /** Replaces any open sheet with `element`, which renders a `Sheet`. */
+  openSheet: (element: ReactNode) => void;
+  closeSheet: () => void;
+}
+
+interface ActiveSheet {
+  key: number;
+  element: ReactNode;
+  isClosing: boolean;
+}
+
+const SheetActionsContext = createContext<SheetActions | null>(null);
+export const SheetClosingContext = createContext(false);
+
+export function useSheetActions(): SheetActions {
+  const actions = use(SheetActionsContext);
+  if (!actions) throw new Error('useSheetActions requires a SheetHost ancestor');
+  return actions;
+}
+
+/** Renders one sheet above `children`, and hides `children` from screen readers meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const [sheet, setSheet] = useState<ActiveSheet | null>(null);
+  const isClosing = sheet?.isClosing ?? false;
+
+  const actions = useMemo<SheetActions>(
+    () => ({
+      openSheet: (element) =>
+        setSheet((previous) => ({ key: (previous?.key ?? 0) + 1, element, isClosing: false })),
+      closeSheet: () => {
+        Keyboard.dismiss();
+        setSheet((previous) => previous && { ...previous, isClosing: true });
+      },
+    }),
+    [],
+  );
+
+  // A timer, because the library reports no close for a sheet that has not finished opening.
+  useEffect(() => {
+    if (!isClosing) return undefined;
+    const timeout = setTimeout(() => setSheet(null), SHEET_CLOSE_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isClosing]);
+
+  return (
+    <SheetActionsContext value={actions}>
+      <View aria-hidden={sheet !== null && !isClosing} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      <SheetClosingContext value={isClosing}>
+        {sheet && <Fragment key={sheet.key}>{sheet.element}</Fragment>}
+      </SheetClosingContext>
+    </SheetActionsContext>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
+import { useTabBarClearance } from '../TabBar';
+import { useTopExclusionZone } from './ToastExclusionZone';
+import { chooseToastPlacement, type VerticalSpan } from './toastPlacement';
+
+/** Used until the stack has been measured. */
+const SINGLE_TOAST_HEIGHT = 76;
+
+/** The toast library shows one view at a time, so that view draws every live toast. */
+export function ToastStack({ toasts }: { toasts: ReactNode[] }): ReactNode {
+  const { height: windowHeight } = useWindowDimensions();
+  const topOffset = useSafeAreaInsets().top;
+  const bottomOffset = useTabBarClearance();
+  const isMotionReduced = useReducedMotion();
+  const zone = useTopExclusionZone();
+  const [zoneSpan, setZoneSpan] = useState<VerticalSpan | null>(null);
+  const [stackHeight, setStackHeight] = useState(SINGLE_TOAST_HEIGHT);
+
+  const isVisible = toasts.length > 0;
+  const { position, maxHeight } = chooseToastPlacement(
+    stackHeight,
+    { top: topOffset, bottom: windowHeight - bottomOffset },
+    zone ? zoneSpan : null,
+  );
+
+  // The zone may have scrolled, so it is measured again whenever the toasts change.
+  useLayoutEffect(() => {
+    zone?.measureInWindow((_x, top, _width, height) => setZoneSpan({ top, bottom: top + height }));
+  }, [zone, toasts]);
+
+  useLayoutEffect(() => {
+    if (!isVisible) return Toast.hide();
+    Toast.show({
+      type: 'stack',
+      position,
+      topOffset,
+      bottomOffset,
+      autoHide: false,
+      swipeable: false,
+      animationConfig: { type: 'timing', duration: isMotionReduced ? 0 : 160 },
+    });
+  }, [isVisible, position, topOffset, bottomOffset, isMotionReduced]);
+
+  const renderStack = (): ReactNode =>
+    isVisible && (
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setStackHeight(height)}
+        style={[styles.stack, { maxHeight }]}
+        contentContainerStyle={styles.content}
+      >
+        {toasts}
+      </ScrollView>
+    );
+
+  return <Toast config={{ stack: renderStack }} />;
+}
+
+const styles = StyleSheet.create({
+  stack: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,50 @@
+import type { DeviceLocale, Unit } from './model';
+
+const ML_PER_OZ = 29.5735;
+
+export interface AmountLimits {
+  minMl: number;
+  maxMl: number;
+}
+
+export const DRINK_LIMITS: AmountLimits = { minMl: 10, maxMl: 5000 };
+export const GOAL_LIMITS: AmountLimits = { minMl: 500, maxMl: 6000 };
+
+export const UNIT_LABELS: Record<Unit, string> = { ml: 'ml', oz: 'fl oz' };
+/** The smallest difference that a displayed amount can show. */
+export const DISPLAY_RESOLUTION: Record<Unit, number> = { ml: 1, oz: 0.1 };
+
+export interface AmountFormat extends Pick<DeviceLocale, 'decimalSeparator' | 'groupSeparator'> {
+  unit: Unit;
+}
+
+export function convertToMl(quantity: number, unit: Unit): number {
+  return Math.round(unit === 'oz' ? quantity * ML_PER_OZ : quantity);
+}
+
+/** Rounded as it is displayed: whole ml, or fl oz to one decimal place. */
+export function convertFromMl(amountMl: number, unit: Unit): number {
+  return unit === 'oz' ? Math.round((amountMl / ML_PER_OZ) * 10) / 10 : Math.round(amountMl);
+}
+
+export function isWithinLimits(amountMl: number, limits: AmountLimits): boolean {
+  return amountMl >= limits.minMl && amountMl <= limits.maxMl;
+}
+
+/** Formats a number that is already in the user's unit. Digits are grouped from five digits on. */
+export function formatQuantity(quantity: number, format: AmountFormat): string {
+  const [integer = '', fraction] = quantity.toFixed(format.unit === 'oz' ? 1 : 0).split('.');
+  const grouped =
+    integer.length > 4 ? integer.replace(/\B(?=(\d{3})+$)/g, format.groupSeparator) : integer;
+  return fraction === undefined ? grouped : `${grouped}${format.decimalSeparator}${fraction}`;
+}
+
+/** "250" or "8.5". */
+export function formatAmountValue(amountMl: number, format: AmountFormat): string {
+  return formatQuantity(convertFromMl(amountMl, format.unit), format);
+}
+
+/** "250 ml" or "8.5 fl oz". */
+export function formatAmount(amountMl: number, format: AmountFormat): string {
+  return `${formatAmountValue(amountMl, format)} ${UNIT_LABELS[format.unit]}`;
+}

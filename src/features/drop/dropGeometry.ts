@@ -1,0 +1,50 @@
+export const DROP_WIDTH = 180;
+export const DROP_HEIGHT = 240;
+
+/** Fills a `DROP_WIDTH` × `DROP_HEIGHT` box: a circle of radius 90 under a rounded tip. */
+export const DROP_PATH =
+  'M82.6 3.8Q90 -3.8 97.4 3.8C123 36 180 92 180 150A90 90 0 0 1 0 150C0 92 57 36 82.6 3.8Z';
+
+export const HIGHLIGHT_PATH = 'M20 158A70.5 70.5 0 0 0 52 209.4';
+
+/** The outline is so narrow at both ends that a strictly linear 1% or 99% would be invisible. */
+const LOW_END = { fraction: 0.1, minLevel: 0.035 };
+const HIGH_END = { fraction: 0.88, maxLevel: 0.93 };
+
+/** The height of the water as a share of the drop's. It equals `fraction` except near the ends. */
+export function getWaterLevel(fraction: number): number {
+  if (fraction <= 0) return 0;
+  if (fraction >= 1) return 1;
+  if (fraction < LOW_END.fraction) {
+    return LOW_END.minLevel + (fraction / LOW_END.fraction) * (LOW_END.fraction - LOW_END.minLevel);
+  }
+  if (fraction > HIGH_END.fraction) {
+    const share = (fraction - HIGH_END.fraction) / (1 - HIGH_END.fraction);
+    return HIGH_END.fraction + share * (HIGH_END.maxLevel - HIGH_END.fraction);
+  }
+  return fraction;
+}
+
+interface Wave {
+  surfaceY: number;
+  amplitude: number;
+  /** In radians. */
+  phase: number;
+  /** How far the right edge is below the centre. */
+  tilt: number;
+}
+
+const WAVELENGTH = 150;
+const WAVE_SEGMENT_WIDTH = 6;
+
+/** The area under one wave, across the full width of the drop. */
+export function buildWavePath({ surfaceY, amplitude, phase, tilt }: Wave): string {
+  'worklet';
+  let path = `M0 ${DROP_HEIGHT + 1}`;
+  for (let x = 0; x <= DROP_WIDTH; x += WAVE_SEGMENT_WIDTH) {
+    const waveOffset = amplitude * Math.sin((x / WAVELENGTH) * 2 * Math.PI + phase);
+    const tiltOffset = tilt * ((2 * x) / DROP_WIDTH - 1);
+    path += `L${x} ${(surfaceY + waveOffset + tiltOffset).toFixed(2)}`;
+  }
+  return `${path}V${DROP_HEIGHT + 1}Z`;
+}

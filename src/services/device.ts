@@ -1,0 +1,21 @@
+import type { Appearance, DeviceLocale } from '@/domain/model';
+
+export type HapticKind = 'tap' | 'success';
+/** `exactAlarms` and `battery` exist only on Android. */
+export type SettingsPage = 'notifications' | 'exactAlarms' | 'battery';
+
+export interface Device {
+  appVersion: string;
+  getLocale(): DeviceLocale;
+  playHaptic(kind: HapticKind): void;
+  /** Speaks `message` if a screen reader is running. */
+  announceMessage(message: string): void;
+  /** Themes what the system draws: pickers, the keyboard and the window behind the app. */
+  applyAppearance(appearance: Appearance, backgroundColor: string): void;
+  openSystemSettings(page: SettingsPage): Promise<void>;
+  /** Calls `listener` each time the app returns to the foreground. */
+  onResume(listener: () => void): void;
+  /** Whether `Date` still uses a time zone that the device has left. */
+  hasStaleTimeZone(): boolean;
+  restartApp(): Promise<void>;
+}

@@ -1,0 +1,13 @@
+import type { DayKey, DayRange, WaterEntry } from '@/domain/model';
+import type { AmountUsage } from '@/domain/preferredAmounts';
+
+export interface EntryRepository {
+  insert(entry: WaterEntry): Promise<void>;
+  /** Rejects if no row has the entry's id. */
+  update(entry: WaterEntry): Promise<void>;
+  delete(entryIds: readonly string[]): Promise<void>;
+  /** Unordered. */
+  listByDay(dayKey: DayKey): Promise<WaterEntry[]>;
+  /** The distinct amounts in `range`: most logged first, then most recently logged. */
+  listAmountUsage(range: DayRange): Promise<AmountUsage[]>;
+}

@@ -1,0 +1,6 @@
+import type { Reminder } from '@/domain/model';
+
+export interface ReminderRepository {
+  /** In creation order. */
+  list(): Promise<Reminder[]>;
+}

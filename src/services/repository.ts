@@ -1,0 +1,27 @@
+import type { EntryRepository } from './entryRepository';
+import type { PreferencesRepository } from './preferencesRepository';
+import type { ReminderRepository } from './reminderRepository';
+import type { StatisticsRepository } from './statisticsRepository';
+
+export type OpenFailure = 'unavailable' | 'damaged' | 'newerVersion';
+
+export class RepositoryOpenError extends Error {
+  constructor(
+    readonly failure: OpenFailure,
+    options?: ErrorOptions,
+  ) {
+    super(`Could not open the database: failure=${failure}`, options);
+  }
+}
+
+/** Calls execute one at a time in call order. A write is atomic, and durable once it resolves. */
+export interface Repository {
+  /** Opens and migrates the database. Rejects with `RepositoryOpenError`, and may be retried. */
+  open(): Promise<void>;
+  /** Resolves when every earlier call has settled. */
+  waitUntilIdle(): Promise<void>;
+  entries: EntryRepository;
+  preferences: PreferencesRepository;
+  reminders: ReminderRepository;
+  statistics: StatisticsRepository;
+}

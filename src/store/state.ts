@@ -1,0 +1,48 @@
+import type { EntryChange } from '@/domain/entries';
+import type { DayKey, DeviceLocale, Preferences, WaterEntry } from '@/domain/model';
+import type { AmountUsage } from '@/domain/preferredAmounts';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { OpenFailure } from '@/services/repository';
+
+export type LoadStatus = 'loading' | 'ready' | OpenFailure;
+
+/** A notice replaces the live notice with the same `key`, and no other. */
+export type Notice = { key: string } & (
+  | { kind: 'logged'; entries: WaterEntry[] }
+  | { kind: 'deleted'; entry: WaterEntry }
+  | { kind: 'error' | 'info'; message: string }
+);
+
+export interface AppState extends Preferences {
+  loadStatus: LoadStatus;
+  locale: DeviceLocale;
+  today: DayKey;
+  /** Today's rows as the database has them, unordered. */
+  storedTodayEntries: WaterEntry[];
+  /** Changes that are already on screen while their writes are in progress, oldest first. */
+  pendingEntryChanges: EntryChange[];
+  /** Increments when stored entries or goals change, which invalidates query results. */
+  historyRevision: number;
+  /** The number of consecutive goal-met days that end yesterday. */
+  streakBeforeToday: number;
+  amountUsage: AmountUsage[];
+  notices: Notice[];
+}
+
+export function createInitialState(locale: DeviceLocale, today: DayKey): AppState {
+  return {
+    loadStatus: 'loading',
+    locale,
+    profile: null,
+    settings: DEFAULT_SETTINGS,
+    goals: [],
+    quickAmounts: [],
+    today,
+    storedTodayEntries: [],
+    pendingEntryChanges: [],
+    historyRevision: 0,
+    streakBeforeToday: 0,
+    amountUsage: [],
+    notices: [],
+  };
+}

@@ -1,0 +1,43 @@
+import { shiftDay, toDayKey } from '@/domain/days';
+import type { DayKey } from '@/domain/model';
+import { USAGE_WINDOW_DAYS } from '@/domain/preferredAmounts';
+import type { Repository } from '@/services/repository';
+import { attemptTask } from './attemptTask';
+import type { Runtime } from './runtime';
+import type { AppState } from './state';
+
+const READ_ERROR = 'Couldn’t read your latest drinks.';
+
+type RecentHistory = Pick<AppState, 'streakBeforeToday' | 'amountUsage'>;
+
+async function readRecentHistory(repository: Repository, today: DayKey): Promise<RecentHistory> {
+  const [streakBeforeToday, amountUsage] = await Promise.all([
+    repository.statistics.countStreakEndingOn(shiftDay(today, -1)),
+    repository.entries.listAmountUsage({
+      firstDay: shiftDay(today, 1 - USAGE_WINDOW_DAYS),
+      lastDay: today,
+    }),
+  ]);
+  return { streakBeforeToday, amountUsage };
+}
+
+/** Reads the current day from the clock and loads everything that Today shows. */
+export async function loadToday({ repository, store }: Runtime): Promise<void> {
+  const today = toDayKey(new Date());
+  // The entries are queued last, so no write can complete between that read and the state update.
+  const [recentHistory, storedTodayEntries] = await Promise.all([
+    readRecentHistory(repository, today),
+    repository.entries.listByDay(today),
+  ]);
+  store.setState({ ...recentHistory, today, storedTodayEntries });
+}
+
+/** Moves to the new day if the date has changed; otherwise updates the streak and amount usage. */
+export async function refreshToday(runtime: Runtime): Promise<void> {
+  const { repository, store } = runtime;
+  await attemptTask(runtime, READ_ERROR, async () => {
+    const { today } = store.getState();
+    if (today === toDayKey(new Date())) store.setState(await readRecentHistory(repository, today));
+    else await loadToday(runtime);
+  });
+}

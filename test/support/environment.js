@@ -1,0 +1,11 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Tests get a copy of `process.env`, so only the environment can change the real time zone. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.setProcessTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+};
