@@ -1,0 +1,17 @@
+import { createTaskQueue } from '@/domain/taskQueue';
+
+/** Runs `step` unless a step with the same `key` has succeeded. A failed step can run again. */
+export type RunSetupStep = (key: string, step: () => Promise<unknown>) => Promise<void>;
+
+export function createSetupRunner(): RunSetupStep {
+  // Steps run serially: on iOS, concurrent category registrations can overwrite each other.
+  const enqueueTask = createTaskQueue();
+  const completedKeys = new Set<string>();
+
+  return (key, step) =>
+    enqueueTask(async () => {
+      if (completedKeys.has(key)) return;
+      await step();
+      completedKeys.add(key);
+    });
+}
