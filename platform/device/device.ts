@@ -1,0 +1,51 @@
+import { reloadAppAsync } from 'expo';
+import Constants from 'expo-constants';
+import { getCalendars } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, AppState } from 'react-native';
+import type { Device } from '@/services/device';
+import { playHaptic } from './haptics';
+import { readDeviceLocale } from './locale';
+import { openSystemSettings } from './systemSettings';
+
+/** Must be called while the bundle loads, to record the time zone that the runtime started in. */
+export function createDevice(): Device {
+  // Hermes caches UTC offsets, and React Native never resets that cache. Each runtime records
+  // its own zone, so a restart always clears the stale state and cannot loop.
+  const launchTimeZone = readTimeZone();
+
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    getLocale: readDeviceLocale,
+    playHaptic,
+    openSystemSettings,
+
+    // `queue` makes VoiceOver finish its current speech first.
+    announceMessage: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+
+    applyAppearance(appearance, backgroundColor) {
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+      // Android rejects when it has no activity, and therefore no window to color.
+      setBackgroundColorAsync(backgroundColor).catch(() => undefined);
+    },
+
+    onResume(listener) {
+      AppState.addEventListener('change', (state) => {
+        if (state === 'active') listener();
+      });
+    },
+
+    hasStaleTimeZone: () => readTimeZone() !== launchTimeZone,
+
+    async restartApp() {
+      // In the background, Android may have no activity to reload or may be running a task.
+      // The zone stays stale, so the next resume restarts the app.
+      if (AppState.currentState !== 'background') await reloadAppAsync('Time zone changed');
+    },
+  };
+}
+
+function readTimeZone(): string | null {
+  return getCalendars()[0].timeZone;
+}

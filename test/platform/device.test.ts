@@ -1,0 +1,185 @@
+import { reloadAppAsync } from 'expo';
+import * as Haptics from 'expo-haptics';
+import { getCalendars, getLocales } from 'expo-localization';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
+import { createDevice } from '../../platform/device/device';
+import { describeOnPlatform, IS_ANDROID } from './platforms';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-constants', () => ({ expoConfig: { version: '2.3.4' } }));
+jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
+
+let device;
+
+function setCalendar(overrides) {
+  getCalendars.mockReturnValue([
+    { timeZone: 'Europe/Berlin', uses24hourClock: true, firstWeekday: 2, ...overrides },
+  ]);
+}
+
+/** Returns a spy that records the rejection handlers attached to the next result. */
+function spyOnRejectionHandlers(mockFunction) {
+  const promise = Promise.resolve();
+  mockFunction.mockReturnValueOnce(promise);
+  return jest.spyOn(promise, 'catch');
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  getLocales.mockReturnValue([{ decimalSeparator: ',', digitGroupingSeparator: '.' }]);
+  setCalendar();
+  AppState.currentState = 'active';
+  device = createDevice();
+});
+
+test('appVersion comes from the app config', () => {
+  expect(device.appVersion).toBe('2.3.4');
+});
+
+describe('getLocale', () => {
+  test('returns the current settings', () => {
+    setCalendar({ uses24hourClock: false, firstWeekday: 1 });
+    expect(device.getLocale()).toEqual({
+      uses24HourClock: false,
+      weekStart: 0,
+      decimalSeparator: ',',
+      groupSeparator: '.',
+    });
+  });
+
+  test('has a default for each null field', () => {
+    getLocales.mockReturnValue([{ decimalSeparator: null, digitGroupingSeparator: null }]);
+    setCalendar({ uses24hourClock: null, firstWeekday: null });
+    expect(device.getLocale()).toEqual({
+      uses24HourClock: true,
+      weekStart: 1,
+      decimalSeparator: '.',
+      groupSeparator: '',
+    });
+  });
+});
+
+describe('time zone', () => {
+  test('is stale after the device changes zone', () => {
+    setCalendar({ timeZone: 'Asia/Tokyo' });
+    expect(device.hasStaleTimeZone()).toBe(true);
+  });
+
+  test('is not stale after a restart, even if Date still uses the old zone', () => {
+    setCalendar({ timeZone: 'Asia/Tokyo' });
+    expect(createDevice().hasStaleTimeZone()).toBe(false);
+  });
+
+  test('restartApp reloads in the foreground', async () => {
+    await device.restartApp();
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('restartApp does not reload in the background', async () => {
+    AppState.currentState = 'background';
+    await device.restartApp();
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
+});
+
+test('onResume reports only a change to the active state', () => {
+  const listener = jest.fn();
+  device.onResume(listener);
+  const [, emitStateChange] = AppState.addEventListener.mock.lastCall;
+  for (const state of ['inactive', 'background', 'active']) emitStateChange(state);
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('announceMessage queues the message for the screen reader', () => {
+  device.announceMessage('Goal reached');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Goal reached',
+    { queue: true },
+  );
+});
+
+describe('applyAppearance', () => {
+  test.each([
+    ['system', 'unspecified'],
+    ['dark', 'dark'],
+  ])('%s sets the color scheme to %s', (appearance, expectedScheme) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    device.applyAppearance(appearance, '#000000');
+    expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
+  });
+
+  test('sets the window color', () => {
+    device.applyAppearance('light', '#F2F2F7');
+    expect(setBackgroundColorAsync).toHaveBeenCalledWith('#F2F2F7');
+  });
+
+  test('handles a rejection from a missing window', () => {
+    const catchSpy = spyOnRejectionHandlers(setBackgroundColorAsync);
+    device.applyAppearance('light', '#F2F2F7');
+    expect(catchSpy).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('playHaptic', () => {
+  test('handles a rejection', () => {
+    const catchSpy = spyOnRejectionHandlers(
+      IS_ANDROID ? Haptics.performAndroidHapticsAsync : Haptics.impactAsync,
+    );
+    device.playHaptic('tap');
+    expect(catchSpy).toHaveBeenCalledTimes(1);
+  });
+
+  describeOnPlatform('ios', () => {
+    test('tap is a light impact', () => {
+      device.playHaptic('tap');
+      expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
+    });
+
+    test('success is a success notification', () => {
+      device.playHaptic('success');
+      expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
+    });
+  });
+
+  describeOnPlatform('android', () => {
+    test.each([
+      ['tap', 'virtual-key'],
+      ['success', 'long-press'],
+    ])('%s is the %s effect', (kind, expectedEffect) => {
+      device.playHaptic(kind);
+      expect(Haptics.performAndroidHapticsAsync).toHaveBeenCalledWith(expectedEffect);
+    });
+  });
+});
+
+describe('openSystemSettings', () => {
+  test("notifications opens the app's settings", async () => {
+    await device.openSystemSettings('notifications');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  describeOnPlatform('android', () => {
+    test.each([
+      ['exactAlarms', 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM'],
+      ['battery', 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS'],
+    ])('%s sends only the intent %s', async (page, expectedAction) => {
+      await device.openSystemSettings(page);
+      expect(Linking.sendIntent).toHaveBeenCalledWith(expectedAction, undefined);
+      expect(Linking.openSettings).not.toHaveBeenCalled();
+    });
+
+    test("a missing page opens the app's settings", async () => {
+      Linking.sendIntent.mockRejectedValueOnce(new Error('No activity resolves the intent'));
+      await device.openSystemSettings('exactAlarms');
+      expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+    });
+  });
+});
