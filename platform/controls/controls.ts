@@ -1,0 +1,6 @@
+import type { Controls } from '@/components/controls';
+import { moveAccessibilityFocus } from './accessibilityFocus';
+import { Picker } from './Picker';
+import { SheetTextInput } from './SheetTextInput';
+
+export const PHONE_CONTROLS: Controls = { Picker, SheetTextInput, moveAccessibilityFocus };
