@@ -28,7 +28,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
       await migrateDatabase(connection);
       return connection;
     } catch (error) {
-      await connection.closeAsync();
+      await connection.closeAsync().catch(() => undefined);
       throw error;
     }
   }

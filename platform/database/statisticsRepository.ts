@@ -1,3 +1,6 @@
+import { shiftDay } from '@/domain/days';
+import type { DayRange } from '@/domain/model';
+import { getMonthStart } from '@/domain/periods';
 import type { StatisticsRepository } from '@/services/statisticsRepository';
 import type { Database } from './database';
 
@@ -9,20 +12,91 @@ const IS_GOAL_MET = `
   )
 `;
 
+const SELECT_RECORDED_RANGE = `
+  SELECT
+    min(?1, coalesce((SELECT min(dayKey) FROM DailyTotal), ?1)) AS firstDay,
+    max(?1, coalesce((SELECT max(dayKey) FROM DailyTotal), ?1)) AS lastDay
+`;
+
+const SELECT_DAY_TOTALS = `
+  SELECT dayKey, totalMl FROM DailyTotal WHERE dayKey BETWEEN ? AND ? ORDER BY dayKey
+`;
+
+const SELECT_MONTH_TOTALS = `
+  SELECT
+    substr(dayKey, 1, 7) || '-01' AS monthStart,
+    sum(totalMl) AS totalMl,
+    count(*) AS loggedDayCount,
+    sum(${IS_GOAL_MET}) AS metDayCount
+  FROM DailyTotal WHERE dayKey BETWEEN ? AND ?
+  GROUP BY monthStart ORDER BY monthStart
+`;
+
+const SELECT_WEEKDAY_TOTALS = `
+  SELECT
+    CAST(strftime('%w', dayKey) AS INTEGER) AS weekday,
+    sum(totalMl) AS totalMl,
+    count(*) AS loggedDayCount
+  FROM DailyTotal WHERE dayKey BETWEEN ? AND ?
+  GROUP BY weekday ORDER BY weekday
+`;
+
+const SELECT_HOUR_TOTALS_OF_DAYS = `
+  SELECT CAST(substr(loggedAt, 12, 2) AS INTEGER) AS hour, sum(amountMl) AS totalMl
+  FROM WaterEntry WHERE dayKey BETWEEN ? AND ?
+  GROUP BY hour ORDER BY hour
+`;
+
+const SELECT_HOUR_TOTALS_OF_MONTHS = `
+  SELECT hour, sum(totalMl) AS totalMl
+  FROM MonthlyHourTotal WHERE monthKey BETWEEN substr(?, 1, 7) AND substr(?, 1, 7)
+  GROUP BY hour ORDER BY hour
+`;
+
+/** Walks back a day at a time, so the cost depends on the streak and not on the history. */
+const SELECT_STREAK_ENDING_ON = `
+  WITH RECURSIVE Visited (day) AS (
+    SELECT ?
+    UNION ALL
+    SELECT date(day, '-1 day') FROM Visited JOIN DailyTotal ON dayKey = day WHERE ${IS_GOAL_MET}
+  )
+  SELECT count(*) - 1 AS dayCount FROM Visited
+`;
+
+/** The date minus the row number is constant within a run of consecutive days. */
+const SELECT_BEST_STREAK = `
+  WITH MetDay AS (
+    SELECT julianday(dayKey) - row_number() OVER (ORDER BY dayKey) AS runId
+    FROM DailyTotal WHERE ${IS_GOAL_MET}
+  )
+  SELECT coalesce(max(runLength), 0) AS dayCount
+  FROM (SELECT count(*) AS runLength FROM MetDay GROUP BY runId)
+`;
+
 export function createStatisticsRepository(database: Database): StatisticsRepository {
+  function queryRange<Row>(sql: string, { firstDay, lastDay }: DayRange): Promise<Row[]> {
+    return database.queryRows(sql, [firstDay, lastDay]);
+  }
+
+  async function queryDayCount(sql: string, ...parameters: string[]): Promise<number> {
+    return (await database.queryRow<{ dayCount: number }>(sql, parameters)).dayCount;
+  }
+
   return {
-    async countStreakEndingOn(lastDay) {
-      const { dayCount } = await database.queryRow<{ dayCount: number }>(
-        `WITH RECURSIVE Visited (day) AS (
-           SELECT ?
-           UNION ALL
-           SELECT date(day, '-1 day') FROM Visited JOIN DailyTotal ON dayKey = day
-           WHERE ${IS_GOAL_MET}
-         )
-         SELECT count(*) - 1 AS dayCount FROM Visited`,
-        [lastDay],
-      );
-      return dayCount;
-    },
+    getRecordedRange: (today) => database.queryRow(SELECT_RECORDED_RANGE, [today]),
+    listDayTotals: (range) => queryRange(SELECT_DAY_TOTALS, range),
+    listMonthTotals: (range) => queryRange(SELECT_MONTH_TOTALS, range),
+    listWeekdayTotals: (range) => queryRange(SELECT_WEEKDAY_TOTALS, range),
+    listHourTotals: (range) =>
+      queryRange(
+        coversWholeMonths(range) ? SELECT_HOUR_TOTALS_OF_MONTHS : SELECT_HOUR_TOTALS_OF_DAYS,
+        range,
+      ),
+    countStreakEndingOn: (lastDay) => queryDayCount(SELECT_STREAK_ENDING_ON, lastDay),
+    countBestStreak: () => queryDayCount(SELECT_BEST_STREAK),
   };
+}
+
+function coversWholeMonths({ firstDay, lastDay }: DayRange): boolean {
+  return [firstDay, shiftDay(lastDay, 1)].every((dayKey) => dayKey === getMonthStart(dayKey));
 }

@@ -12,7 +12,7 @@ const MIN_WIDTH_FOR_ICON = 260;
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'onPress' | 'onPressIn' | 'testID' | 'accessibilityActions' | 'onAccessibilityAction'
+  'onPress' | 'testID' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   icon?: IconName;
   title: string;

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import type { ColorName } from '@/theme/palettes';
 import { usePalette } from '@/theme/styles';
-import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/theme/typography';
+import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
 
 interface TextProps extends ComponentProps<typeof NativeText> {
   ref?: Ref<NativeText>;
@@ -11,6 +11,8 @@ interface TextProps extends ComponentProps<typeof NativeText> {
   isCentered?: boolean;
   /** Gives all digits one width, so a changing number does not shift. */
   isTabular?: boolean;
+  /** For text nested in larger text, whose line height it must not override. */
+  isInline?: boolean;
 }
 
 export function Text({
@@ -18,16 +20,19 @@ export function Text({
   color = 'text',
   isCentered,
   isTabular,
+  isInline,
   style,
   ...props
 }: TextProps): ReactNode {
   const palette = usePalette();
+  const typeStyle = TYPE_SCALE[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={typeStyle.maxFontScale}
       {...props}
       style={[
-        TEXT_STYLES[variant],
+        typeStyle.font,
+        !isInline && typeStyle.line,
         { color: palette[color] },
         isCentered && styles.centered,
         isTabular && styles.tabular,

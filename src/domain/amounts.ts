@@ -5,10 +5,12 @@ const ML_PER_OZ = 29.5735;
 export interface AmountLimits {
   minMl: number;
   maxMl: number;
+  /** The increment of the − and + buttons, in each unit. */
+  steps: Record<Unit, number>;
 }
 
-export const DRINK_LIMITS: AmountLimits = { minMl: 10, maxMl: 5000 };
-export const GOAL_LIMITS: AmountLimits = { minMl: 500, maxMl: 6000 };
+export const DRINK_LIMITS: AmountLimits = { minMl: 10, maxMl: 5000, steps: { ml: 10, oz: 0.5 } };
+export const GOAL_LIMITS: AmountLimits = { minMl: 500, maxMl: 6000, steps: { ml: 50, oz: 2 } };
 
 export const UNIT_LABELS: Record<Unit, string> = { ml: 'ml', oz: 'fl oz' };
 /** The smallest difference that a displayed amount can show. */

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { shiftDay, toLocalDate } from './days';
+import { formatMinuteOfDay, shiftDay, toLocalDate } from './days';
 import type { ClockTime, DayKey, DeviceLocale } from './model';
 
 /** "14:05" or "2:05 PM". */
@@ -10,6 +10,11 @@ export function formatClockTime(
   if (locale.uses24HourClock) return clockTime;
   const hour = Number(clockTime.slice(0, 2));
   return `${hour % 12 || 12}${clockTime.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** "14:00" or "2 PM". */
+export function formatHour(hour: number, locale: Pick<DeviceLocale, 'uses24HourClock'>): string {
+  return formatClockTime(formatMinuteOfDay(hour * 60), locale).replace(':00 ', ' ');
 }
 
 /** `pattern` is a date-fns format string. */

@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -42,4 +43,29 @@ export function shiftDay(dayKey: DayKey, dayCount: number): DayKey {
 
 export function getNextMidnight(now: Date): Date {
   return toLocalDate(shiftDay(toDayKey(now), 1));
+}
+
+/** The first whole minute after `date`. */
+export function getNextMinute(date: Date): Date {
+  return new Date((Math.floor(date.getTime() / millisecondsInMinute) + 1) * millisecondsInMinute);
+}
+
+export function toMinuteOfDay(clockTime: ClockTime): number {
+  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
+}
+
+/** Maps any number of minutes into the range 0 to 1439. */
+export function wrapMinuteOfDay(minuteOffset: number): number {
+  return ((minuteOffset % minutesInDay) + minutesInDay) % minutesInDay;
+}
+
+export function formatMinuteOfDay(minuteOffset: number): ClockTime {
+  const wrapped = wrapMinuteOfDay(minuteOffset);
+  const parts = [Math.floor(wrapped / 60), wrapped % 60];
+  return parts.map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** As `toLocalDate`, but `minuteOffset` counts clock minutes from midnight and may leave the day. */
+export function toDateAtMinute(day: Date, minuteOffset: number): Date {
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), 0, minuteOffset);
 }

@@ -74,15 +74,18 @@ export interface IntervalSchedule {
   windowEnd: ClockTime;
 }
 
-export type Reminder = (FixedSchedule | IntervalSchedule) & {
-  id: string;
+export type Schedule = FixedSchedule | IntervalSchedule;
+
+/** The part of a reminder that its form edits. */
+export type ReminderValues = Schedule & {
   label: string;
   /** Bitmask: Sunday 1, Monday 2, … Saturday 64. */
   weekdays: number;
   advance: boolean;
   snoozeMin: number;
-  enabled: boolean;
 };
+
+export type Reminder = ReminderValues & { id: string; enabled: boolean };
 
 export interface Snooze {
   id: string;

@@ -54,3 +54,9 @@ export function formatProgress(progress: DayProgress, format: AmountFormat): str
   const total = formatAmountValue(progress.displayTotalMl, format);
   return `${total} / ${formatAmount(progress.goalMl, format)}`;
 }
+
+/** "2600 ml, goal met" or "1250 ml, 62% of goal". */
+export function describeProgress(progress: DayProgress, format: AmountFormat): string {
+  const status = progress.isMet ? 'goal met' : `${progress.percent}% of goal`;
+  return `${formatAmount(progress.displayTotalMl, format)}, ${status}`;
+}

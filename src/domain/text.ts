@@ -2,15 +2,24 @@ import type { Validation } from './model';
 
 const MAX_NAME_LENGTH = 40;
 
-/** Code points that render as part of the preceding character. Hermes has no `Intl.Segmenter`. */
-const JOINED_CODE_POINTS =
-  /\u200d\p{Extended_Pictographic}?|[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/gu;
-const FLAG_PAIR = /[\u{1f1e6}-\u{1f1ff}]{2}/gu;
-/** Bounds input that consists mostly of joined code points. */
+/**
+ * One visible character: a flag or any code point, followed by its combining marks, skin tones,
+ * tags and joined emoji. Hermes has no `Intl.Segmenter`.
+ */
+const CHARACTER =
+  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.)*/gu;
+/** Bounds input that consists mostly of combining code points. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
-function countCharacters(text: string): number {
-  return [...text.replace(JOINED_CODE_POINTS, '').replace(FLAG_PAIR, '_')].length;
+function splitCharacters(text: string): string[] {
+  return text.match(CHARACTER) ?? [];
+}
+
+/** The first character in upper case, or "" for a blank name. */
+export function getInitial(name: string): string {
+  return (
+    splitCharacters(name.trim().slice(0, MAX_CODE_UNITS_PER_CHARACTER))[0]?.toUpperCase() ?? ''
+  );
 }
 
 /** Validates a profile name or a reminder label, and returns it trimmed and on one line. */
@@ -21,7 +30,7 @@ export function validateName(text: string): Validation<string> {
     .replaceAll('\0', '');
   const isTooLong =
     name.length > MAX_NAME_LENGTH * MAX_CODE_UNITS_PER_CHARACTER ||
-    countCharacters(name) > MAX_NAME_LENGTH;
+    splitCharacters(name).length > MAX_NAME_LENGTH;
   return isTooLong
     ? { isValid: false, message: `Use ${MAX_NAME_LENGTH} characters or fewer` }
     : { isValid: true, value: name };

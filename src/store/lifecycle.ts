@@ -1,33 +1,34 @@
 import { getNextMidnight, toDayKey } from '@/domain/days';
-import { RepositoryOpenError } from '@/services/repository';
+import { loadStoredData } from './loading';
+import { handleNotificationAction } from './reminders/notificationActions';
+import { syncReminders, watchReminderInputs } from './reminders/sync';
 import type { Runtime } from './runtime';
-import { loadToday, refreshToday } from './today';
+import { refreshToday } from './today';
 
 /** Timers ignore changes to the clock and time zone, so the date is also checked this often. */
 const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
 /** Loads the stored data and keeps it current for the lifetime of the JavaScript runtime. */
 export function startRuntime(runtime: Runtime): Promise<void> {
-  const loading = loadStoredData(runtime);
-  runtime.device.onResume(() => {
-    runtime.store.setState({ locale: runtime.device.getLocale() });
-    void syncWithClock(runtime);
+  const { device, scheduler } = runtime;
+  watchReminderInputs(runtime);
+  const initialLoad = loadStoredData(runtime);
+
+  scheduler.onAction(async (action) => {
+    const pressedAt = new Date();
+    await initialLoad;
+    await handleNotificationAction(runtime, action, pressedAt);
   });
+  device.onResume(() => void handleResume(runtime));
   scheduleClockCheck(runtime);
-  return loading;
+  return initialLoad;
 }
 
-/** Sets `loadStatus` to the outcome. After a failure it may be called again. */
-export async function loadStoredData(runtime: Runtime): Promise<void> {
-  const { repository, store } = runtime;
-  try {
-    await repository.open();
-    const [preferences] = await Promise.all([repository.preferences.get(), loadToday(runtime)]);
-    store.setState({ ...preferences, loadStatus: 'ready' });
-  } catch (error) {
-    const failure = error instanceof RepositoryOpenError ? error.failure : 'unavailable';
-    store.setState({ loadStatus: failure });
-  }
+async function handleResume(runtime: Runtime): Promise<void> {
+  // Android keeps an alarm inexact until it is scheduled again after the user allows exact ones.
+  runtime.store.setState({ locale: runtime.device.getLocale(), shouldRescheduleAll: true });
+  await syncWithClock(runtime);
+  await syncReminders(runtime);
 }
 
 async function syncWithClock(runtime: Runtime): Promise<void> {

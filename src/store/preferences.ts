@@ -1,12 +1,13 @@
 import { toDayKey } from '@/domain/days';
 import { createId } from '@/domain/ids';
 import type { Goal, Settings } from '@/domain/model';
+import { createQuickAmounts } from '@/domain/quickAmounts';
 import type { ProfileChanges } from '@/services/preferencesRepository';
 import { attemptTask } from './attemptTask';
 import type { Runtime } from './runtime';
 import { refreshToday } from './today';
 
-export const SAVE_CHANGE_ERROR = 'Couldn’t save that change. Please try again.';
+const SAVE_CHANGE_ERROR = 'Couldn’t save that change. Please try again.';
 
 export function updateProfile(runtime: Runtime, changes: ProfileChanges): Promise<boolean> {
   return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
@@ -30,5 +31,14 @@ export function setDailyGoal(runtime: Runtime, goal: Goal): Promise<boolean> {
     const goals = await runtime.repository.preferences.putGoal(period);
     runtime.store.setState((state) => ({ goals, historyRevision: state.historyRevision + 1 }));
     await refreshToday(runtime);
+  });
+}
+
+/** `amountsMl` is the complete list, in display order. */
+export function setQuickAmounts(runtime: Runtime, amountsMl: readonly number[]): Promise<boolean> {
+  return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
+    const quickAmounts = createQuickAmounts(amountsMl, new Date());
+    await runtime.repository.preferences.replaceQuickAmounts(quickAmounts);
+    runtime.store.setState({ quickAmounts });
   });
 }

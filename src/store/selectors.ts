@@ -45,3 +45,7 @@ export function selectIsTodayMet(state: AppState): boolean {
 export function selectCurrentStreak(state: AppState): number {
   return state.streakBeforeToday + (selectIsTodayMet(state) ? 1 : 0);
 }
+
+export function selectQuickAmountsMl(state: AppState): number[] {
+  return state.quickAmounts.map(({ amountMl }) => amountMl);
+}

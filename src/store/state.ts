@@ -1,6 +1,7 @@
 import type { EntryChange } from '@/domain/entries';
-import type { DayKey, DeviceLocale, Preferences, WaterEntry } from '@/domain/model';
+import type { DayKey, DeviceLocale, Preferences, Reminder, WaterEntry } from '@/domain/model';
 import type { AmountUsage } from '@/domain/preferredAmounts';
+import type { ReminderPlan } from '@/domain/reminders/plan';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { OpenFailure } from '@/services/repository';
 
@@ -27,6 +28,15 @@ export interface AppState extends Preferences {
   streakBeforeToday: number;
   amountUsage: AmountUsage[];
   notices: Notice[];
+  reminders: Reminder[];
+  /** The plan that the system holds, or `null` if nothing could be scheduled. */
+  scheduledPlan: ReminderPlan | null;
+  /** Reminders for which the latest sync failed. */
+  failedReminderIds: string[];
+  /** Android can list an alarm that it has lost, so the first sync of a launch skips the diff. */
+  shouldRescheduleAll: boolean;
+  /** Changes each time the body of a notification is tapped. */
+  lastOpenPressId: string | null;
 }
 
 export function createInitialState(locale: DeviceLocale, today: DayKey): AppState {
@@ -44,5 +54,10 @@ export function createInitialState(locale: DeviceLocale, today: DayKey): AppStat
     streakBeforeToday: 0,
     amountUsage: [],
     notices: [],
+    reminders: [],
+    scheduledPlan: null,
+    failedReminderIds: [],
+    shouldRescheduleAll: true,
+    lastOpenPressId: null,
   };
 }

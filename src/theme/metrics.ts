@@ -17,3 +17,5 @@ export const FIELD_HEIGHT = 52;
 
 /** The font scale limit for text in a fixed grid, such as the calendar and chart axes. */
 export const GRID_MAX_FONT_SCALE = 1.2;
+/** Widens a cell of a seven-column grid to `MIN_TOUCH_SIZE` on the narrowest phone. */
+export const GRID_HIT_SLOP = { left: 4, right: 4 } as const;

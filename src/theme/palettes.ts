@@ -73,3 +73,11 @@ export const AVATAR_COLORS = {
   Violet: '#6D43D1',
   Slate: '#4A5568',
 } as const;
+
+/** Transparent at 0, deeper as `fraction` grows, and the accent colour at 1. */
+export function getProgressTint(palette: Palette, fraction: number): string {
+  if (fraction === 0) return 'transparent';
+  if (fraction === 1) return palette.accent;
+  const alpha = Math.round(255 * (0.15 + 0.85 * fraction));
+  return `${palette.waterMuted}${alpha.toString(16)}`;
+}

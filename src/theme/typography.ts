@@ -7,40 +7,41 @@ export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold };
 const REGULAR = 'Inter_400Regular';
 const SEMIBOLD = 'Inter_600SemiBold';
 
-function createTextStyle(fontFamily: string, fontSize: number, lineHeight: number): TextStyle {
-  const tracking = fontSize >= 24 ? -0.028 : -0.018;
-  return { fontFamily, fontSize, lineHeight, letterSpacing: fontSize * tracking };
+interface TypeStyle {
+  font: TextStyle;
+  /** Separate from `font`, because inputs and nested text must not set a line height. */
+  line: TextStyle;
+  maxFontScale: number;
 }
 
-export const TEXT_STYLES = StyleSheet.create({
-  amount: createTextStyle(SEMIBOLD, 56, 68),
-  title: createTextStyle(SEMIBOLD, 40, 48),
-  figure: createTextStyle(SEMIBOLD, 36, 42),
-  tileFigure: createTextStyle(SEMIBOLD, 28, 34),
-  heading: createTextStyle(SEMIBOLD, 24, 29),
-  subheading: createTextStyle(SEMIBOLD, 20, 25),
-  body: createTextStyle(REGULAR, 17, 25),
-  rowTitle: createTextStyle(SEMIBOLD, 17, 22),
-  label: createTextStyle(SEMIBOLD, 14, 20),
-  caption: createTextStyle(REGULAR, 14, 20),
-  smallLabel: createTextStyle(SEMIBOLD, 12, 16),
-  finePrint: createTextStyle(REGULAR, 12, 16),
-});
+function createTypeStyle(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+  maxFontScale = 2,
+): TypeStyle {
+  const letterSpacing = fontSize * (fontSize >= 24 ? -0.028 : -0.018);
+  const styles = StyleSheet.create({
+    font: { fontFamily, fontSize, letterSpacing },
+    line: { lineHeight },
+  });
+  return { ...styles, maxFontScale };
+}
 
-export type TextVariant = keyof typeof TEXT_STYLES;
-
-const DEFAULT_MAX_FONT_SCALE = 2;
-
-/** Text that is already large grows less, as in both platforms' own type scales. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
-  amount: 1,
-  title: 1.1,
-  figure: 1.2,
-  tileFigure: 1.4,
-  heading: 1.5,
-  subheading: 1.7,
+/** Text that is already large grows less with the system font size, as on both platforms. */
+export const TYPE_SCALE = {
+  amount: createTypeStyle(SEMIBOLD, 56, 68, 1),
+  title: createTypeStyle(SEMIBOLD, 40, 48, 1.1),
+  figure: createTypeStyle(SEMIBOLD, 36, 42, 1.2),
+  tileFigure: createTypeStyle(SEMIBOLD, 28, 34, 1.4),
+  heading: createTypeStyle(SEMIBOLD, 24, 29, 1.5),
+  subheading: createTypeStyle(SEMIBOLD, 20, 25, 1.7),
+  body: createTypeStyle(REGULAR, 17, 25),
+  rowTitle: createTypeStyle(SEMIBOLD, 17, 22),
+  label: createTypeStyle(SEMIBOLD, 14, 20),
+  caption: createTypeStyle(REGULAR, 14, 20),
+  smallLabel: createTypeStyle(SEMIBOLD, 12, 16),
+  finePrint: createTypeStyle(REGULAR, 12, 16),
 };
 
-export function getMaxFontScale(variant: TextVariant): number {
-  return MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE;
-}
+export type TextVariant = keyof typeof TYPE_SCALE;

@@ -65,6 +65,15 @@ const REMINDER_TABLES = `
       ELSE intervalMin NOT NULL AND windowStart NOT NULL AND windowEnd NOT NULL
     END)
   ) STRICT;
+
+  CREATE TABLE Snooze (
+    id TEXT PRIMARY KEY,
+    reminderId TEXT NOT NULL,
+    dueAt TEXT NOT NULL,
+    fireAt TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE HandledPress (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 `;
 
 const ADD_NEW_ENTRY_TO_TOTALS = `

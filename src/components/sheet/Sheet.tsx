@@ -10,10 +10,11 @@ import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
+import { FocusedHeading } from '../FocusedHeading';
+import { IconButton } from '../IconButton';
 import { ToastExclusionZone } from '../toast/ToastExclusionZone';
 import { useBackButton } from '../useBackButton';
-import { SHEET_CLOSE_DURATION_MS, SheetClosingContext, useSheetActions } from './SheetHost';
-import { SheetTitle } from './SheetTitle';
+import { SHEET_CLOSE_DURATION_MS, SheetPhaseContext, useSheetActions } from './SheetHost';
 
 const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.out(Easing.quad) };
@@ -31,7 +32,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { closeSheet } = useSheetActions();
-  const isClosing = use(SheetClosingContext);
+  const isClosing = use(SheetPhaseContext) === 'closing';
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -67,7 +68,12 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
         <View style={styles.body}>
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={[styles.content, { paddingBottom: footerHeight }]}>
-              <SheetTitle title={title} onClose={closeSheet} />
+              <View style={styles.header}>
+                <View style={styles.title}>
+                  <FocusedHeading variant="heading" text={title} />
+                </View>
+                <IconButton label="Close" icon="close" variant="neutral" onPress={closeSheet} />
+              </View>
               {children}
             </View>
           </BottomSheetScrollView>
@@ -124,6 +130,8 @@ const useStyles = createStyleHook((palette) => ({
   },
   body: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: PAGE_PADDING },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
   footer: {
     position: 'absolute',
     left: 0,

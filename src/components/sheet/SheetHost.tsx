@@ -16,7 +16,8 @@ interface ActiveSheet {
 }
 
 const SheetActionsContext = createContext<SheetActions | null>(null);
-export const SheetClosingContext = createContext(false);
+/** `null` outside a sheet. */
+export const SheetPhaseContext = createContext<'open' | 'closing' | null>(null);
 
 export function useSheetActions(): SheetActions {
   const actions = use(SheetActionsContext);
@@ -53,9 +54,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <View aria-hidden={sheet !== null && !isClosing} collapsable={false} style={styles.content}>
         {children}
       </View>
-      <SheetClosingContext value={isClosing}>
+      <SheetPhaseContext value={isClosing ? 'closing' : 'open'}>
         {sheet && <Fragment key={sheet.key}>{sheet.element}</Fragment>}
-      </SheetClosingContext>
+      </SheetPhaseContext>
     </SheetActionsContext>
   );
 }

@@ -35,6 +35,8 @@ export function ToastCard({
       <Touchable
         label={actionLabel}
         accessibilityHint={message}
+        // Otherwise the toast library takes over any touch that moves by more than 2 points.
+        cancelable={false}
         onPress={onAction}
         style={styles.action}
       >

@@ -12,7 +12,7 @@ import { chooseToastPlacement, type VerticalSpan } from './toastPlacement';
 const SINGLE_TOAST_HEIGHT = 76;
 
 /** The toast library shows one view at a time, so that view draws every live toast. */
-export function ToastStack({ toasts }: { toasts: ReactNode[] }): ReactNode {
+export function ToastStack({ children }: { children: ReactNode }): ReactNode {
   const { height: windowHeight } = useWindowDimensions();
   const topOffset = useSafeAreaInsets().top;
   const bottomOffset = useTabBarClearance();
@@ -21,7 +21,6 @@ export function ToastStack({ toasts }: { toasts: ReactNode[] }): ReactNode {
   const [zoneSpan, setZoneSpan] = useState<VerticalSpan | null>(null);
   const [stackHeight, setStackHeight] = useState(SINGLE_TOAST_HEIGHT);
 
-  const isVisible = toasts.length > 0;
   const { position, maxHeight } = chooseToastPlacement(
     stackHeight,
     { top: topOffset, bottom: windowHeight - bottomOffset },
@@ -31,10 +30,9 @@ export function ToastStack({ toasts }: { toasts: ReactNode[] }): ReactNode {
   // The zone may have scrolled, so it is measured again whenever the toasts change.
   useLayoutEffect(() => {
     zone?.measureInWindow((_x, top, _width, height) => setZoneSpan({ top, bottom: top + height }));
-  }, [zone, toasts]);
+  }, [zone, children]);
 
   useLayoutEffect(() => {
-    if (!isVisible) return Toast.hide();
     Toast.show({
       type: 'stack',
       position,
@@ -44,20 +42,19 @@ export function ToastStack({ toasts }: { toasts: ReactNode[] }): ReactNode {
       swipeable: false,
       animationConfig: { type: 'timing', duration: isMotionReduced ? 0 : 160 },
     });
-  }, [isVisible, position, topOffset, bottomOffset, isMotionReduced]);
+  }, [position, topOffset, bottomOffset, isMotionReduced]);
 
-  const renderStack = (): ReactNode =>
-    isVisible && (
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={(_width, height) => setStackHeight(height)}
-        style={[styles.stack, { maxHeight }]}
-        contentContainerStyle={styles.content}
-      >
-        {toasts}
-      </ScrollView>
-    );
+  const renderStack = (): ReactNode => (
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={(_width, height) => setStackHeight(height)}
+      style={[styles.stack, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
 
   return <Toast config={{ stack: renderStack }} />;
 }

@@ -1,0 +1,1 @@
+export { ReminderFormScreen as default } from '@/features/reminders/form/ReminderFormScreen';

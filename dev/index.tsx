@@ -1,0 +1,34 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { createApp } from '@/features/shell/createApp';
+import { createRepository } from '../platform/database/repository';
+import { BROWSER_CONTROLS } from './browserControls';
+import { createBrowserDatabase } from './browserDatabase';
+import { createBrowserDevice } from './browserDevice';
+import { createBrowserScheduler } from './browserScheduler';
+import { createDevHandles } from './handles';
+import { PreviewOverlay } from './overlay/PreviewOverlay';
+
+const database = createBrowserDatabase();
+const scheduler = createBrowserScheduler();
+const handles = createDevHandles(database, scheduler);
+
+const App = createApp(
+  { repository: createRepository(database), scheduler, device: createBrowserDevice() },
+  BROWSER_CONTROLS,
+);
+
+// The app shows its own screen if the database does not open.
+database.open().then(
+  () => Object.assign(globalThis, { brimfulDev: handles }),
+  () => undefined,
+);
+
+registerRootComponent(function Preview(): ReactNode {
+  return (
+    <>
+      <App />
+      <PreviewOverlay handles={handles} scheduler={scheduler} />
+    </>
+  );
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Text } from '@/components/Text';
+import { ColorSchemeContext } from '@/theme/styles';
+import type { MemoryScheduler } from '../../test/standIns/memoryScheduler';
+import type { DevHandles } from '../handles';
+import { usePreviewState } from '../previewState';
+import { ControlPanel } from './ControlPanel';
+import { NotificationBanner } from './NotificationBanner';
+import { SystemSettingsDialog } from './SystemSettingsDialog';
+
+/** Read at load, because navigation rewrites the address. */
+const HAS_PANEL = new URLSearchParams(location.search).has('panel');
+
+interface PreviewOverlayProps {
+  handles: DevHandles;
+  scheduler: MemoryScheduler;
+}
+
+/** What a phone's system would draw above the app, and the control panel. */
+export function PreviewOverlay({ handles, scheduler }: PreviewOverlayProps): ReactNode {
+  const { isOpenInAnotherTab, isSystemSettingsOpen } = usePreviewState();
+  return (
+    <ColorSchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>
+      <NotificationBanner scheduler={scheduler} />
+      {HAS_PANEL && <ControlPanel handles={handles} scheduler={scheduler} />}
+      {isSystemSettingsOpen && <SystemSettingsDialog scheduler={scheduler} />}
+      {isOpenInAnotherTab && (
+        <Dialog title="Brimful is open in another tab" onDismiss={() => location.reload()}>
+          <Text isCentered>
+            The preview works in one tab at a time. Close the other one, then reload.
+          </Text>
+          <Button label="Reload" onPress={() => location.reload()} />
+        </Dialog>
+      )}
+    </ColorSchemeContext>
+  );
+}

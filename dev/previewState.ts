@@ -1,0 +1,13 @@
+import { create } from 'zustand';
+
+interface PreviewState {
+  areWritesFailing: boolean;
+  isOpenInAnotherTab: boolean;
+  isSystemSettingsOpen: boolean;
+}
+
+export const usePreviewState = create<PreviewState>(() => ({
+  areWritesFailing: false,
+  isOpenInAnotherTab: false,
+  isSystemSettingsOpen: false,
+}));

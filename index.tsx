@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/features/shell/createApp';
+import { PHONE_CONTROLS } from './platform/controls/controls';
+import { createDatabase } from './platform/database/database';
+import { openExpoConnection } from './platform/database/expoConnection';
+import { createRepository } from './platform/database/repository';
+import { createDevice } from './platform/device/device';
+import { createNotificationScheduler } from './platform/notifications/scheduler';
+
+const services = {
+  repository: createRepository(createDatabase(openExpoConnection)),
+  scheduler: createNotificationScheduler(),
+  device: createDevice(),
+};
+
+registerRootComponent(createApp(services, PHONE_CONTROLS));

@@ -1,0 +1,20 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import sirv from 'sirv';
+
+export const PREVIEW_DIRECTORY = path.join(__dirname, '../dev/dist');
+
+export interface PreviewServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves the output of `npm run build:preview` on a free loopback port, with no HTTP caching. */
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true, dev: true }));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, close: () => server.close().closeAllConnections() };
+}

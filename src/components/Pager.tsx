@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface PagerArrows {
+  /** Completes the accessible names, as in "Previous week". */
+  unitName: string;
+  hasPrevious: boolean;
+  hasNext: boolean;
+  onShift: (direction: -1 | 1) => void;
+}
+
+/** The title row of a card, between previous and next buttons if `arrows` is given. */
+export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | null }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {arrows && (
+        <IconButton
+          label={`Previous ${arrows.unitName}`}
+          icon="chevron-back"
+          variant="accent"
+          disabled={!arrows.hasPrevious}
+          onPress={() => arrows.onShift(-1)}
+        />
+      )}
+      <Text
+        testID="period-title"
+        role="heading"
+        aria-live="polite"
+        variant="rowTitle"
+        isCentered
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {arrows && (
+        <IconButton
+          label={`Next ${arrows.unitName}`}
+          icon="chevron-forward"
+          variant="accent"
+          disabled={!arrows.hasNext}
+          onPress={() => arrows.onShift(1)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: -SPACING.sm,
+  },
+  title: { flex: 1 },
+});

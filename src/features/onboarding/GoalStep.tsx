@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { createAmountDraft } from '@/domain/amountInput';
+import { formatAmount, GOAL_LIMITS } from '@/domain/amounts';
+import { getGlassAmount } from '@/domain/preferredAmounts';
+import { useAppState } from '@/store/hooks';
+import { AmountField, AmountHint } from '../forms/AmountField';
+import { StepPage, type StepProps } from './StepPage';
+import { validateGoalDraft } from './useOnboardingForm';
+
+export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
+  const locale = useAppState((state) => state.locale);
+  const { field, fieldState } = useController({ control: form.control, name: 'goal' });
+  const unit = form.getValues('unit');
+  const format = { ...locale, unit };
+
+  const result = validateGoalDraft(field.value, locale);
+  const goalMl = result.isValid ? result.value.amountMl : null;
+  const needsConversion = goalMl !== null && field.value.unit !== unit;
+  const glassMl = getGlassAmount(unit);
+
+  async function continueIfValid(): Promise<void> {
+    if (await form.trigger('goal')) onNext();
+  }
+
+  return (
+    <StepPage
+      position={position}
+      title="Daily goal"
+      sentence="How much would you like to drink?"
+      actions={<Button label="Continue" onPress={continueIfValid} />}
+    >
+      <Card>
+        <AmountField
+          label="Daily goal"
+          draft={needsConversion ? createAmountDraft(goalMl, format) : field.value}
+          limits={GOAL_LIMITS}
+          format={format}
+          error={fieldState.error?.message}
+          onChange={(draft) => field.onChange({ ...draft, unit })}
+        >
+          {goalMl !== null && (
+            <AmountHint
+              text={`About ${Math.round(goalMl / glassMl)} glasses of ${formatAmount(glassMl, format)}`}
+            />
+          )}
+        </AmountField>
+      </Card>
+    </StepPage>
+  );
+}

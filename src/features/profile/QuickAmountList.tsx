@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/Card';
+import { GroupHeading } from '@/components/GroupHeading';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { useSheetActions } from '@/components/sheet/SheetHost';
+import { useTextWidth } from '@/components/useTextWidth';
+import { formatAmount } from '@/domain/amounts';
+import {
+  MAX_QUICK_AMOUNT_COUNT,
+  MIN_QUICK_AMOUNT_COUNT,
+  moveAmount,
+  ROUND_SIZES_ML,
+  ROUND_SIZES_OZ,
+} from '@/domain/quickAmounts';
+import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
+import { setQuickAmounts } from '@/store/preferences';
+import { selectQuickAmountsMl } from '@/store/selectors';
+import { QuickAmountSheet } from './QuickAmountSheet';
+
+/** Below this text width, a row's three buttons leave no room for its icon. */
+const MIN_WIDTH_FOR_ICON = 375;
+
+export function QuickAmountList(): ReactNode {
+  const runtime = useRuntime();
+  const { unit } = useDisplayFormat();
+  const amountsMl = useAppState(selectQuickAmountsMl);
+  const { openSheet } = useSheetActions();
+  const hasRoundSizes = ROUND_SIZES_ML.every((amountMl) => amountsMl.includes(amountMl));
+
+  return (
+    <>
+      <GroupHeading
+        title="Quick-add amounts"
+        detail={`${amountsMl.length} of ${MAX_QUICK_AMOUNT_COUNT}`}
+      />
+      <ListCard>
+        {amountsMl.map((amountMl) => (
+          <QuickAmountRow key={amountMl} amountMl={amountMl} amountsMl={amountsMl} />
+        ))}
+      </ListCard>
+      {amountsMl.length < MAX_QUICK_AMOUNT_COUNT && (
+        <Button
+          label="Add amount"
+          icon="add"
+          variant="outlined"
+          onPress={() => openSheet(<QuickAmountSheet amountsMl={amountsMl} />)}
+        />
+      )}
+      {unit === 'oz' && !hasRoundSizes && (
+        <Button
+          label={`Use ${ROUND_SIZES_OZ.join(', ')} fl oz`}
+          variant="outlined"
+          onPress={() => setQuickAmounts(runtime, ROUND_SIZES_ML)}
+        />
+      )}
+    </>
+  );
+}
+
+function QuickAmountRow({
+  amountMl,
+  amountsMl,
+}: {
+  amountMl: number;
+  amountsMl: readonly number[];
+}): ReactNode {
+  const runtime = useRuntime();
+  const title = formatAmount(amountMl, useDisplayFormat());
+  const { openSheet } = useSheetActions();
+  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
+  const index = amountsMl.indexOf(amountMl);
+
+  return (
+    <ListRow
+      icon={hasRoomForIcon ? 'water-outline' : undefined}
+      title={title}
+      subtitle={index === 0 ? 'Used in reminders' : undefined}
+      onPress={() => openSheet(<QuickAmountSheet amountsMl={amountsMl} editedMl={amountMl} />)}
+      trailing={
+        <>
+          <IconButton
+            label={`Move ${title} up`}
+            icon="arrow-up"
+            disabled={index === 0}
+            onPress={() => setQuickAmounts(runtime, moveAmount(amountsMl, index, index - 1))}
+          />
+          <IconButton
+            label={`Move ${title} down`}
+            icon="arrow-down"
+            disabled={index === amountsMl.length - 1}
+            onPress={() => setQuickAmounts(runtime, moveAmount(amountsMl, index, index + 1))}
+          />
+          <IconButton
+            label={`Remove ${title}`}
+            icon="trash-outline"
+            disabled={amountsMl.length <= MIN_QUICK_AMOUNT_COUNT}
+            onPress={() =>
+              setQuickAmounts(
+                runtime,
+                amountsMl.filter((otherMl) => otherMl !== amountMl),
+              )
+            }
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { ListCard } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { useSheetActions } from '@/components/sheet/SheetHost';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useAppState, useRuntime } from '@/store/hooks';
+import { updateSettings } from '@/store/preferences';
+import { LateRemindersSheet } from './LateRemindersSheet';
+
+export function DeliveryOptions(): ReactNode {
+  const runtime = useRuntime();
+  const { openSheet } = useSheetActions();
+  const pauseWhenGoalMet = useAppState((state) => state.settings.pauseWhenGoalMet);
+  return (
+    <ListCard>
+      <SwitchRow
+        icon="checkmark-done-outline"
+        title="Rest once the goal is met"
+        subtitle="Interval reminders wait until tomorrow"
+        value={pauseWhenGoalMet}
+        onChange={(value) => updateSettings(runtime, { pauseWhenGoalMet: value })}
+      />
+      {Platform.OS === 'android' && (
+        <ListRow
+          icon="hourglass-outline"
+          title="Reminders arriving late?"
+          subtitle="Two phone settings can help"
+          onPress={() => openSheet(<LateRemindersSheet />)}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { Switch } from '@/components/Switch';
+import type { Reminder } from '@/domain/model';
+import { describeSchedule, describeSilencing } from '@/domain/reminders/descriptions';
+import { getQuietHours } from '@/domain/reminders/quietHours';
+import { ADVANCE_MINUTES } from '@/domain/reminders/schedule';
+import { useAppState, useRuntime } from '@/store/hooks';
+import { updateReminder } from '@/store/reminders/edits';
+import { selectIsPausedToday } from '@/store/reminders/sync';
+import { selectDisplayFormat } from '@/store/selectors';
+import type { AppState } from '@/store/state';
+import { SPACING } from '@/theme/metrics';
+import { SCHEDULE_ICONS } from './templates';
+
+export const ReminderRow = memo(function ReminderRow({
+  reminder,
+}: {
+  reminder: Reminder;
+}): ReactNode {
+  const runtime = useRuntime();
+  const details = useAppState((state) => listDetails(state, reminder));
+  const isUndelivered = useAppState(
+    ({ settings, failedReminderIds }) =>
+      reminder.enabled &&
+      (settings.permission !== 'granted' || failedReminderIds.includes(reminder.id)),
+  );
+
+  return (
+    <ListRow
+      testID="reminder-row"
+      icon={SCHEDULE_ICONS[reminder.kind]}
+      title={reminder.label}
+      subtitle={details.join('\n')}
+      label={[reminder.label, ...details, ...(isUndelivered ? ['not delivered'] : [])].join(', ')}
+      onPress={() => router.navigate({ pathname: '/reminder', params: { id: reminder.id } })}
+      trailing={
+        <Switch
+          label={reminder.label}
+          value={reminder.enabled}
+          onChange={(enabled) => updateReminder(runtime, reminder.id, { enabled })}
+        />
+      }
+    >
+      {isUndelivered && (
+        <View style={styles.badge}>
+          <Badge text="not delivered" icon="alert-circle" tone="warning" />
+        </View>
+      )}
+    </ListRow>
+  );
+});
+
+function listDetails(state: AppState, reminder: Reminder): string[] {
+  const isPaused = reminder.enabled && reminder.kind === 'interval' && selectIsPausedToday(state);
+  return [
+    describeSchedule(reminder, selectDisplayFormat(state)),
+    reminder.advance ? `Alert ${ADVANCE_MINUTES} min before` : null,
+    reminder.enabled ? describeSilencing(reminder, getQuietHours(state.settings)) : null,
+    isPaused ? 'Resting until tomorrow' : null,
+  ].filter((detail) => detail !== null);
+}
+
+const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

@@ -1,0 +1,77 @@
+import type { ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Page } from '@/components/Page';
+import { PageTitle } from '@/components/PageTitle';
+import { Segments } from '@/components/Segments';
+import type { PeriodKind } from '@/domain/periods';
+import type { PeriodSelection } from './usePeriodSelection';
+
+export const NO_RECORDS_MESSAGE = 'No records for this period.';
+
+const KIND_LABELS: Record<PeriodKind, string> = {
+  day: 'Day',
+  week: 'Week',
+  month: 'Month',
+  year: 'Year',
+  all: 'All time',
+};
+
+interface ReportPageProps<Kind extends PeriodKind> {
+  title: string;
+  kinds: readonly Kind[];
+  selection: PeriodSelection<Kind>;
+  hasFailed: boolean;
+  onRetry: () => void;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The frame that History and Stats share. */
+export function ReportPage<Kind extends PeriodKind>({
+  title,
+  kinds,
+  selection: { request, selectKind, selectDay },
+  hasFailed,
+  onRetry,
+  scrollRef,
+  children,
+}: ReportPageProps<Kind>): ReactNode {
+  const isAwayFromToday = request.kind !== 'all' && request.selectedDay !== request.today;
+  return (
+    <Page scrollRef={scrollRef}>
+      <PageTitle
+        title={title}
+        trailing={
+          isAwayFromToday && (
+            <IconButton
+              label="Back to today"
+              icon="today-outline"
+              variant="filled"
+              onPress={() => selectDay(request.today)}
+            />
+          )
+        }
+      />
+      <Segments
+        label="Period"
+        options={kinds.map((value) => ({ value, label: KIND_LABELS[value] }))}
+        value={request.kind}
+        onChange={selectKind}
+      />
+      {hasFailed && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title="Couldn’t load this period"
+          message="Nothing has been changed."
+        >
+          <Button label="Retry" variant="outlined" onPress={onRetry} />
+        </Banner>
+      )}
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,48 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { ICON_FONT_ASSETS } from '@/components/Icon';
+import { SheetHost } from '@/components/sheet/SheetHost';
+import { useAppState } from '@/store/hooks';
+import { usePalette } from '@/theme/styles';
+import { FONT_ASSETS } from '@/theme/typography';
+import { LoadFailureScreen } from './LoadFailureScreen';
+import { Notices } from './Notices';
+
+export function RootLayout(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const loadStatus = useAppState((state) => state.loadStatus);
+  const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (loadStatus !== 'ready') return <LoadFailureScreen failure={loadStatus} />;
+  return (
+    <>
+      <SheetHost>
+        <RootStack />
+      </SheetHost>
+      <Notices />
+    </>
+  );
+}
+
+function RootStack(): ReactNode {
+  const hasProfile = useAppState((state) => state.profile !== null);
+  const backgroundColor = usePalette().page;
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
+      <Stack.Protected guard={hasProfile}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="reminder" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasProfile}>
+        <Stack.Screen name="(onboarding)/welcome" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,72 @@
+import type { GoalPeriod, Preferences, Settings, WaterEntry } from '@/domain/model';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { StoredReminder } from '@/services/reminderRepository';
+import type { SqlConnection } from '../../platform/database/connection';
+import type { Database } from '../../platform/database/database';
+import { createRepository } from '../../platform/database/repository';
+import { replaceRows } from '../../platform/database/rows';
+
+const ENTRY_COLUMNS = ['id', 'amountMl', 'loggedAt', 'dayKey', 'createdAt', 'updatedAt'] as const;
+const ENTRIES_PER_STATEMENT = 5000;
+
+export interface DatabaseContents extends Omit<Preferences, 'settings'> {
+  /** `null` before onboarding. */
+  settings: Settings | null;
+  entries: WaterEntry[];
+  reminders: StoredReminder[];
+}
+
+/** Omitted tables are emptied, and omitted columns take their defaults. */
+export interface PartialContents extends Partial<Omit<DatabaseContents, 'settings' | 'goals'>> {
+  settings?: Partial<Settings> | null;
+  goals?: (Omit<GoalPeriod, 'metFromMl'> & { metFromMl?: number })[];
+}
+
+export async function readContents(database: Database): Promise<DatabaseContents> {
+  const repository = createRepository(database);
+  const preferences = await repository.preferences.get();
+  return {
+    ...preferences,
+    settings: preferences.profile && preferences.settings,
+    entries: await database.queryRows('SELECT * FROM WaterEntry ORDER BY rowid'),
+    reminders: await repository.reminders.list(),
+  };
+}
+
+export async function replaceContents(
+  database: Database,
+  contents: PartialContents,
+): Promise<void> {
+  const {
+    profile = null,
+    settings,
+    goals = [],
+    quickAmounts = [],
+    entries = [],
+    reminders = [],
+  } = contents;
+  await createRepository(database).preferences.put({
+    profile,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    goals: goals.map((goal) => ({ metFromMl: goal.goalMl, ...goal })),
+    quickAmounts,
+  });
+  await database.runTransaction(async (connection) => {
+    await connection.execAsync(
+      'DELETE FROM WaterEntry; DELETE FROM Snooze; DELETE FROM HandledPress',
+    );
+    await replaceRows(connection, 'Reminder', reminders);
+    await insertEntries(connection, entries);
+  });
+}
+
+async function insertEntries(connection: SqlConnection, entries: WaterEntry[]): Promise<void> {
+  const values = ENTRY_COLUMNS.map((_, index) => `value ->> ${index}`);
+  const sql = `INSERT INTO WaterEntry (${ENTRY_COLUMNS.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  for (let start = 0; start < entries.length; start += ENTRIES_PER_STATEMENT) {
+    const rows = entries
+      .slice(start, start + ENTRIES_PER_STATEMENT)
+      .map((entry) => ENTRY_COLUMNS.map((column) => entry[column]));
+    await connection.runAsync(sql, [JSON.stringify(rows)]);
+  }
+}

@@ -1,0 +1,23 @@
+import type { SqlConnection } from '../../platform/database/connection';
+
+export function isWriteStatement(sql: string): boolean {
+  return /^\s*(INSERT|UPDATE|DELETE)\b/.test(sql);
+}
+
+/** Wraps `connection` so that each statement for which `shouldFail` returns `true` rejects. */
+export function injectFaults(
+  connection: SqlConnection,
+  shouldFail: (sql: string) => boolean,
+): SqlConnection {
+  function runUnlessFailing<T>(sql: string, runStatement: () => Promise<T>): Promise<T> {
+    return shouldFail(sql) ? Promise.reject(new Error('database or disk is full')) : runStatement();
+  }
+  return {
+    execAsync: (sql) => runUnlessFailing(sql, () => connection.execAsync(sql)),
+    runAsync: (sql, parameters) =>
+      runUnlessFailing(sql, () => connection.runAsync(sql, parameters)),
+    getAllAsync: (sql, parameters) =>
+      runUnlessFailing(sql, () => connection.getAllAsync(sql, parameters)),
+    closeAsync: () => connection.closeAsync(),
+  };
+}
