@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { createApp } from '@/features/shell/createApp';
 import { createRepository } from '../platform/database/repository';
 import { BROWSER_CONTROLS } from './browserControls';
@@ -8,6 +9,9 @@ import { createBrowserDevice } from './browserDevice';
 import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
+
+// Detaches hidden tabs, which is the default on phones.
+enableScreens();
 
 const database = createBrowserDatabase();
 const scheduler = createBrowserScheduler();

@@ -36,32 +36,37 @@ function createRandom(seed: number): () => number {
   };
 }
 
+/** `fraction` is from 0 to 1. */
+function pickValue(values: number[], fraction: number): number {
+  return values[Math.floor(fraction * values.length)] ?? 0;
+}
+
 export function createSampleContents(
   { dayCount, entriesPerDay, seed = 2027 }: SampleOptions,
   now: Date,
 ): PartialContents {
   const getRandom = createRandom(seed);
-  const pickRandom = (values: number[]): number =>
-    values[Math.floor(getRandom() * values.length)] ?? 0;
 
   function chooseDrinkCount(daysAgo: number): number {
     if (daysAgo > 0 && getRandom() < MISSED_DAY_PROBABILITY) return 0;
     // Motivation rises and falls over weeks, which produces streaks.
-    return Math.round(6 + Math.cos(daysAgo / 9) + 0.6 * Math.cos(daysAgo / 58) + 4 * getRandom());
+    return Math.round(5 + Math.cos(daysAgo / 4) + Math.cos(daysAgo / 58) + 5 * getRandom());
   }
 
   const entries: WaterEntry[] = [];
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo--) {
     const drinkCount = entriesPerDay ?? chooseDrinkCount(daysAgo);
     for (let index = 0; index < drinkCount; index++) {
-      const minute = pickRandom(DRINK_HOURS) * 60 + Math.floor(getRandom() * 60);
+      const minute =
+        pickValue(DRINK_HOURS, (index + getRandom()) / drinkCount) * 60 +
+        Math.floor(getRandom() * 60);
       const date = toDateAtMinute(now, minute - daysAgo * minutesInDay);
       if (date > now && entriesPerDay === undefined) continue;
 
       const loggedAt = toTimestamp(date > now ? now : date);
       entries.push({
         id: `sample-${String(entries.length).padStart(7, '0')}`,
-        amountMl: pickRandom(DRINK_SIZES_ML),
+        amountMl: pickValue(DRINK_SIZES_ML, getRandom()),
         loggedAt,
         dayKey: getDayKey(loggedAt),
         createdAt: loggedAt,

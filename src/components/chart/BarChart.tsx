@@ -1,5 +1,11 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { type StyleProp, type TextStyle, useWindowDimensions, View } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  type TextStyle,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {
   CARD_PADDING,
   GRID_MAX_FONT_SCALE,
@@ -7,7 +13,6 @@ import {
   PAGE_PADDING,
   SPACING,
 } from '@/theme/metrics';
-import { createStyleHook } from '@/theme/styles';
 import { Text } from '../Text';
 import {
   type Bar,
@@ -27,12 +32,11 @@ interface BarChartProps {
   bars: readonly Bar[];
   plotHeight: number;
   /** Shown above the chart until a bar is touched. */
-  caption: string;
+  captions: readonly string[];
 }
 
 /** A bar chart as wide as a card's content. Touching or dragging over it reads out a bar. */
-export function BarChart({ bars, plotHeight, caption }: BarChartProps): ReactNode {
-  const styles = useStyles();
+export function BarChart({ bars, plotHeight, captions }: BarChartProps): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const plotPageX = useRef(0);
@@ -54,18 +58,21 @@ export function BarChart({ bars, plotHeight, caption }: BarChartProps): ReactNod
 
   return (
     <View style={styles.chart}>
-      <Text
-        testID="chart-readout"
-        variant={selectedBar ? 'label' : 'caption'}
-        color={selectedBar ? 'text' : 'secondaryText'}
-      >
-        {selectedBar?.description ?? caption}
-      </Text>
-      <View style={styles.plot}>
-        {selectedIndex !== null && (
-          <View style={[styles.selection, { left: selectedIndex * slotWidth, width: slotWidth }]} />
+      <View style={styles.header}>
+        {selectedBar ? (
+          <Text testID="chart-readout" variant="label">
+            {selectedBar.description}
+          </Text>
+        ) : (
+          captions.map((caption) => (
+            <Text key={caption} variant="caption" color="secondaryText">
+              {caption}
+            </Text>
+          ))
         )}
-        <ChartPlot bars={bars} ticks={ticks} scale={scale} />
+      </View>
+      <View style={styles.plot}>
+        <ChartPlot bars={bars} ticks={ticks} scale={scale} selectedIndex={selectedIndex} />
         <View aria-hidden style={styles.overlay}>
           {ticks.map((tick) => (
             <AxisText
@@ -113,18 +120,17 @@ function AxisText({ text, style }: { text: string; style: StyleProp<TextStyle> }
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+const styles = StyleSheet.create({
   chart: { gap: SPACING.lg },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
   plot: { marginRight: VALUE_AXIS_WIDTH, marginBottom: LABEL_BOX_HEIGHT },
   overlay: { position: 'absolute', inset: 0, flexDirection: 'row' },
   slot: { flex: 1 },
-  selection: {
-    position: 'absolute',
-    top: -4,
-    bottom: -4,
-    borderRadius: 12,
-    backgroundColor: palette.divider,
-  },
   tick: {
     position: 'absolute',
     left: '100%',
@@ -140,4 +146,4 @@ const useStyles = createStyleHook((palette) => ({
     marginLeft: -LABEL_BOX_WIDTH / 2,
     textAlign: 'center',
   },
-}));
+});

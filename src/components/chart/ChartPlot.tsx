@@ -1,5 +1,5 @@
 import { type ReactNode, useId } from 'react';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
 import {
   type Bar,
@@ -13,9 +13,10 @@ interface ChartPlotProps {
   bars: readonly Bar[];
   ticks: readonly number[];
   scale: PlotScale;
+  selectedIndex: number | null;
 }
 
-export function ChartPlot({ bars, ticks, scale }: ChartPlotProps): ReactNode {
+export function ChartPlot({ bars, ticks, scale, selectedIndex }: ChartPlotProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();
   const width = scale.slotWidth * bars.length;
@@ -38,6 +39,16 @@ export function ChartPlot({ bars, ticks, scale }: ChartPlotProps): ReactNode {
           <Stop offset="1" stopColor={palette.waterBottom} />
         </LinearGradient>
       </Defs>
+      {selectedIndex !== null && (
+        <Rect
+          x={selectedIndex * scale.slotWidth}
+          width={scale.slotWidth}
+          height={scale.height}
+          rx={10}
+          fill={palette.outline}
+          fillOpacity={0.45}
+        />
+      )}
       <Path d={gridPath} stroke={palette.divider} />
       {mutedPath !== '' && <Path d={mutedPath} fill={palette.waterMuted} />}
       {emphasizedPath !== '' && <Path d={emphasizedPath} fill={`url(#${gradientId})`} />}

@@ -34,9 +34,10 @@ export function listAxisTicks(maxValue: number): number[] {
   return Array.from({ length: intervalCount + 1 }, (_, index) => index * step);
 }
 
-/** "2000" or "60k". */
+/** "2000", "60k" or "1.5M". */
 export function formatAxisTick(tick: number, maxTick: number): string {
-  return maxTick >= 10_000 && tick > 0 ? `${tick / 1000}k` : String(tick);
+  if (tick === 0 || maxTick < 10_000) return String(tick);
+  return maxTick < 1_000_000 ? `${tick / 1000}k` : `${tick / 1_000_000}M`;
 }
 
 interface AxisLabel {

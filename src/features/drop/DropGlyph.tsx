@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
-import { DROP_HEIGHT, DROP_PATH, DROP_WIDTH } from './dropGeometry';
+import { DROP_PATH, getDropViewport } from './dropGeometry';
 
 interface DropGlyphProps {
   height: number;
@@ -14,12 +14,7 @@ export function DropGlyph({ height, fraction = 1 }: DropGlyphProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();
   return (
-    <Svg
-      aria-hidden
-      width={(height * DROP_WIDTH) / DROP_HEIGHT}
-      height={height}
-      viewBox={`0 0 ${DROP_WIDTH} ${DROP_HEIGHT}`}
-    >
+    <Svg aria-hidden {...getDropViewport(height)}>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset={1 - fraction} stopColor={palette.headerGradient} />

@@ -2,7 +2,13 @@ import { memo, type ReactNode, useId } from 'react';
 import Animated, { interpolate, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
-import { buildWavePath, DROP_HEIGHT, DROP_PATH, DROP_WIDTH, HIGHLIGHT_PATH } from './dropGeometry';
+import {
+  buildWavePath,
+  DROP_HEIGHT,
+  DROP_PATH,
+  getDropViewport,
+  HIGHLIGHT_PATH,
+} from './dropGeometry';
 import type { WaterMotion } from './useWaterMotion';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
@@ -24,9 +30,9 @@ const FRONT_WAVE: WaveShape = {
   restAmplitudes: [0, 3, 0.4, 0.4, 3.5, 3, 0],
 };
 const BACK_WAVE: WaveShape = {
-  phaseOffset: 0.1,
+  phaseOffset: 5.6,
   direction: -1,
-  restAmplitudes: [0, 4.5, 6, 6, 5, 4, 0],
+  restAmplitudes: [0, 5, 7, 7, 7, 5, 0],
 };
 
 interface DropGraphicProps {
@@ -42,11 +48,7 @@ export const DropGraphic = memo(function DropGraphic({
   const gradientId = useId();
   const clipId = useId();
   return (
-    <Svg
-      width={(height * DROP_WIDTH) / DROP_HEIGHT}
-      height={height}
-      viewBox={`0 0 ${DROP_WIDTH} ${DROP_HEIGHT}`}
-    >
+    <Svg {...getDropViewport(height)}>
       <Defs>
         <LinearGradient
           id={gradientId}

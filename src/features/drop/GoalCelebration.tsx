@@ -38,7 +38,7 @@ function ParticleBurst({ size }: { size: number }): ReactNode {
   const progress = useSharedValue(0);
   const burstStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.2, 0.8, 1], [0, 1, 1, 0]),
-    transform: [{ scale: 0.5 + 0.9 * progress.get() }, { rotate: `${20 * progress.get()}deg` }],
+    transform: [{ scale: 0.6 + 0.6 * progress.get() }, { rotate: `${20 * progress.get()}deg` }],
   }));
 
   useEffect(() => {
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     inset: 0,
-    top: '15%',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

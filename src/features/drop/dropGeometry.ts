@@ -7,6 +7,16 @@ export const DROP_PATH =
 
 export const HIGHLIGHT_PATH = 'M20 158A70.5 70.5 0 0 0 52 209.4';
 
+/** Svg props for a drop of the given height. The width is rounded up so that no edge is cut. */
+export function getDropViewport(height: number): {
+  width: number;
+  height: number;
+  viewBox: string;
+} {
+  const width = Math.ceil((height * DROP_WIDTH) / DROP_HEIGHT);
+  return { width, height, viewBox: `0 0 ${DROP_WIDTH} ${DROP_HEIGHT}` };
+}
+
 /** The outline is so narrow at both ends that a strictly linear 1% or 99% would be invisible. */
 const LOW_END = { fraction: 0.1, minLevel: 0.035 };
 const HIGH_END = { fraction: 0.88, maxLevel: 0.93 };

@@ -17,7 +17,7 @@ export function DeliveryOptions(): ReactNode {
       <SwitchRow
         icon="checkmark-done-outline"
         title="Rest once the goal is met"
-        subtitle="Interval reminders wait until tomorrow"
+        subtitle="Interval reminders pause for the rest of that day"
         value={pauseWhenGoalMet}
         onChange={(value) => updateSettings(runtime, { pauseWhenGoalMet: value })}
       />

@@ -2,11 +2,11 @@ import type { ReactNode, Ref } from 'react';
 import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { Page } from '@/components/Page';
 import { PageTitle } from '@/components/PageTitle';
 import { Segments } from '@/components/Segments';
 import type { PeriodKind } from '@/domain/periods';
+import { TodayButton } from './TodayButton';
 import type { PeriodSelection } from './usePeriodSelection';
 
 export const NO_RECORDS_MESSAGE = 'No records for this period.';
@@ -44,16 +44,7 @@ export function ReportPage<Kind extends PeriodKind>({
     <Page scrollRef={scrollRef}>
       <PageTitle
         title={title}
-        trailing={
-          isAwayFromToday && (
-            <IconButton
-              label="Back to today"
-              icon="today-outline"
-              variant="filled"
-              onPress={() => selectDay(request.today)}
-            />
-          )
-        }
+        trailing={isAwayFromToday && <TodayButton onPress={() => selectDay(request.today)} />}
       />
       <Segments
         label="Period"

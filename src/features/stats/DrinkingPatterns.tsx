@@ -28,7 +28,7 @@ export const DrinkingPatterns = memo(function DrinkingPatterns({
           key={chartKey}
           bars={createHourBars(report, format)}
           plotHeight={PLOT_HEIGHT}
-          caption={`Total for this period, in ${unitLabel}`}
+          captions={[`Total for this period, in ${unitLabel}`]}
         />
       </Card>
       <Card>
@@ -37,7 +37,7 @@ export const DrinkingPatterns = memo(function DrinkingPatterns({
           key={chartKey}
           bars={createWeekdayBars(report, format)}
           plotHeight={PLOT_HEIGHT}
-          caption={`For the days you logged, in ${unitLabel}`}
+          captions={[`For the days you logged, in ${unitLabel}`]}
         />
       </Card>
     </>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from '@/components/chart/BarChart';
 import type { Bar } from '@/components/chart/chartGeometry';
 import { EmptyState } from '@/components/EmptyState';
-import { UNIT_LABELS } from '@/domain/amounts';
+import { formatAmountValue, UNIT_LABELS } from '@/domain/amounts';
 import { useDisplayFormat } from '@/store/hooks';
 import type { StatsReport } from '@/store/reports';
 import { NO_RECORDS_MESSAGE } from '../reports/ReportPage';
@@ -23,19 +23,26 @@ export const PeriodChart = memo(function PeriodChart({
   const getProgress = useDayProgress();
   const unitLabel = UNIT_LABELS[format.unit];
 
-  function createChartContent(): { bars: Bar[]; caption: string } {
+  /** "2000", or "1800–2000" if the goal changed during the period. */
+  function describeGoals(): string {
+    const goalsMl = report.days.map((day) => getProgress(day).goalMl);
+    const extremesMl = new Set([Math.min(...goalsMl), Math.max(...goalsMl)]);
+    return [...extremesMl].map((goalMl) => formatAmountValue(goalMl, format)).join('–');
+  }
+
+  function createChartContent(): { bars: Bar[]; captions: string[] } {
     switch (report.kind) {
       case 'day':
-        return { bars: createHourBars(report, format), caption: `By hour, in ${unitLabel}` };
+        return { bars: createHourBars(report, format), captions: [`By hour, in ${unitLabel}`] };
       case 'week':
       case 'month':
         return {
           bars: createDayBars(report, getProgress, format),
-          caption: `By day, in ${unitLabel}, with your goal line`,
+          captions: [`By day, in ${unitLabel}`, `- - - Goal ${describeGoals()}`],
         };
       case 'year':
       case 'all':
-        return { bars: createMonthBars(report, format), caption: `By month, in ${unitLabel}` };
+        return { bars: createMonthBars(report, format), captions: [`By month, in ${unitLabel}`] };
     }
   }
 

@@ -95,8 +95,8 @@ const useStyles = createStyleHook((palette) => ({
   dropArea: { alignItems: 'center', marginBottom: SPACING.sm },
   badge: {
     position: 'absolute',
-    bottom: -SPACING.sm,
-    padding: 3,
+    top: '75%',
+    padding: 2,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.card,
   },
