@@ -2,9 +2,14 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
-import { SwitchRow } from '@/components/SwitchRow';
+import { RadioList } from '@/components/RadioList';
 import type { MemoryScheduler } from '../../test/standIns/memoryScheduler';
 import { usePreviewState } from '../previewState';
+
+const PERMISSION_OPTIONS = [
+  { value: 'granted', label: 'Notifications on' },
+  { value: 'denied', label: 'Notifications off' },
+] as const;
 
 function closeDialog(): void {
   usePreviewState.setState({ isSystemSettingsOpen: false });
@@ -15,14 +20,11 @@ export function SystemSettingsDialog({ scheduler }: { scheduler: MemoryScheduler
   const permission = useStore(scheduler.system, (state) => state.permission);
   return (
     <Dialog title="System settings" onDismiss={closeDialog}>
-      <SwitchRow
-        icon="notifications-outline"
-        title="Notifications"
-        subtitle="For Brimful"
-        value={permission === 'granted'}
-        onChange={(isGranted) =>
-          scheduler.system.setState({ permission: isGranted ? 'granted' : 'denied' })
-        }
+      <RadioList
+        label="Notifications"
+        options={PERMISSION_OPTIONS}
+        value={permission}
+        onChange={(value) => scheduler.system.setState({ permission: value })}
       />
       <Button label="Return to Brimful" onPress={closeDialog} />
     </Dialog>

@@ -7,6 +7,7 @@ import { migrateDatabase } from './migrations';
 export interface Database {
   open(): Promise<void>;
   waitUntilIdle(): Promise<void>;
+  /** Reads may overlap each other, but never a write. */
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /** For statements that always return a row, such as aggregates. */
   queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row>;
@@ -19,7 +20,7 @@ export interface Database {
 const CORRUPTION_MESSAGE = /malformed|not a database/;
 
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
-  const enqueueTask = createTaskQueue();
+  const queue = createTaskQueue();
   let activeConnection: SqlConnection | null = null;
 
   async function openMigratedConnection(): Promise<SqlConnection> {
@@ -33,15 +34,17 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     }
   }
 
+  function getConnection(): SqlConnection {
+    if (!activeConnection) throw new Error('The database is not open');
+    return activeConnection;
+  }
+
   function runExclusive<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T> {
-    return enqueueTask(() => {
-      if (!activeConnection) throw new Error('The database is not open');
-      return task(activeConnection);
-    });
+    return queue.runExclusive(() => task(getConnection()));
   }
 
   function queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-    return runExclusive((connection) => connection.getAllAsync<Row>(sql, parameters));
+    return queue.runShared(() => getConnection().getAllAsync<Row>(sql, parameters));
   }
 
   async function queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row> {
@@ -52,10 +55,10 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
 
   return {
     open: () =>
-      enqueueTask(async () => {
+      queue.runExclusive(async () => {
         activeConnection ??= await openMigratedConnection().catch(throwOpenError);
       }),
-    waitUntilIdle: () => enqueueTask(() => Promise.resolve()),
+    waitUntilIdle: () => queue.runExclusive(() => Promise.resolve()),
     queryRows,
     queryRow,
     runExclusive,

@@ -1,12 +1,29 @@
-/** Runs `task` after every task enqueued before it has settled. */
-export type EnqueueTask = <T>(task: () => Promise<T>) => Promise<T>;
+export interface TaskQueue {
+  /** Runs `task` alone, after every earlier task has settled. */
+  runExclusive<T>(task: () => Promise<T>): Promise<T>;
+  /** Runs `task` after every earlier exclusive task, concurrently with other shared tasks. */
+  runShared<T>(task: () => Promise<T>): Promise<T>;
+}
 
-export function createTaskQueue(): EnqueueTask {
-  let tail: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = tail.then(task);
-    // The caller receives the rejection through `result`; later tasks still run.
-    tail = result.catch(() => undefined);
-    return result;
+export function createTaskQueue(): TaskQueue {
+  let afterAllTasks = Promise.resolve();
+  let afterExclusiveTasks = Promise.resolve();
+  return {
+    runExclusive(task) {
+      const result = afterAllTasks.then(task);
+      afterAllTasks = waitUntilSettled([result]);
+      afterExclusiveTasks = afterAllTasks;
+      return result;
+    },
+    runShared(task) {
+      const result = afterExclusiveTasks.then(task);
+      afterAllTasks = waitUntilSettled([afterAllTasks, result]);
+      return result;
+    },
   };
+}
+
+/** Discards the results, so that the queue retains none and a rejection blocks no later task. */
+async function waitUntilSettled(promises: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(promises);
 }

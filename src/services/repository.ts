@@ -14,7 +14,7 @@ export class RepositoryOpenError extends Error {
   }
 }
 
-/** Calls execute one at a time in call order. A write is atomic, and durable once it resolves. */
+/** Each call sees all earlier writes and no later one. A write is atomic, and durable once it resolves. */
 export interface Repository {
   /** Opens and migrates the database. Rejects with `RepositoryOpenError`, and may be retried. */
   open(): Promise<void>;

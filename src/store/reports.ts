@@ -12,6 +12,7 @@ import {
   type WeekdayTotal,
 } from '@/domain/statistics';
 import type { Repository } from '@/services/repository';
+import type { StatisticsRepository } from '@/services/statisticsRepository';
 
 /** A report repeats its request, so a screen draws the title and figures from one object. */
 export interface ReportRequest<Kind extends PeriodKind> {
@@ -59,15 +60,14 @@ export async function readHistoryReport(
 ): Promise<HistoryReport> {
   const { kind, selectedDay, today, weekStart } = request;
   const range = getPeriodRange(getHistoryPageUnit(kind), selectedDay, weekStart);
-  return {
-    ...request,
-    range,
-    recordedRange: await statistics.getRecordedRange(today),
-    days: kind === 'year' ? [] : fillMissingDays(await statistics.listDayTotals(range), range),
-    months:
-      kind === 'year' ? fillMissingMonths(await statistics.listMonthTotals(range), range) : [],
-    entries: kind === 'day' ? await entries.listByDay(selectedDay) : [],
-  };
+  const isYear = kind === 'year';
+  const [recordedRange, days, months, dayEntries] = await Promise.all([
+    statistics.getRecordedRange(today),
+    isYear ? [] : readAllDays(statistics, range),
+    isYear ? readAllMonths(statistics, range) : [],
+    kind === 'day' ? entries.listByDay(selectedDay) : [],
+  ]);
+  return { ...request, range, recordedRange, days, months, entries: dayEntries };
 }
 
 export async function readStatsReport(
@@ -84,26 +84,20 @@ export async function readStatsReport(
         }
       : getPeriodRange(kind, selectedDay, weekStart);
 
-  const months = await statistics.listMonthTotals(range);
-  const previousMonths =
-    kind === 'all'
-      ? []
-      : await statistics.listMonthTotals(
-          getPeriodRange(kind, shiftDay(range.firstDay, -1), weekStart),
-        );
-  const isChartedByDay = kind === 'week' || kind === 'month';
+  const dayBefore = shiftDay(range.firstDay, -1);
 
-  return {
-    ...request,
-    range,
-    recordedRange,
+  const [days, months, previousMonths, hours, weekdays] = await Promise.all([
+    kind === 'week' || kind === 'month' ? readAllDays(statistics, range) : [],
+    readAllMonths(statistics, range),
+    kind === 'all' ? [] : statistics.listMonthTotals(getPeriodRange(kind, dayBefore, weekStart)),
+    statistics.listHourTotals(range),
+    statistics.listWeekdayTotals(range),
+  ]);
+  const summaries = {
     summary: combineSummaries(months),
     previousSummary: combineSummaries(previousMonths),
-    days: isChartedByDay ? fillMissingDays(await statistics.listDayTotals(range), range) : [],
-    months: fillMissingMonths(months, range),
-    hours: await statistics.listHourTotals(range),
-    weekdays: await statistics.listWeekdayTotals(range),
   };
+  return { ...request, ...summaries, range, recordedRange, days, months, hours, weekdays };
 }
 
 export async function readStreaks(
@@ -115,4 +109,15 @@ export async function readStreaks(
     current: throughToday || (await statistics.countStreakEndingOn(shiftDay(today, -1))),
     best: await statistics.countBestStreak(),
   };
+}
+
+async function readAllDays(statistics: StatisticsRepository, range: DayRange): Promise<DayTotal[]> {
+  return fillMissingDays(await statistics.listDayTotals(range), range);
+}
+
+async function readAllMonths(
+  statistics: StatisticsRepository,
+  range: DayRange,
+): Promise<MonthTotal[]> {
+  return fillMissingMonths(await statistics.listMonthTotals(range), range);
 }

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toDayKey } from '@/domain/days';
-import { createTaskQueue, type EnqueueTask } from '@/domain/taskQueue';
+import { createTaskQueue, type TaskQueue } from '@/domain/taskQueue';
 import type { Services } from '@/services/services';
 import { type AppState, createInitialState } from './state';
 
 /** The first parameter of every action. It has no React dependency, so actions run headless too. */
 export interface Runtime extends Services {
   store: StoreApi<AppState>;
-  enqueueReminderSync: EnqueueTask;
+  reminderSyncQueue: TaskQueue;
 }
 
 export function createRuntime(services: Services): Runtime {
@@ -15,6 +15,6 @@ export function createRuntime(services: Services): Runtime {
   return {
     ...services,
     store: createStore(() => initialState),
-    enqueueReminderSync: createTaskQueue(),
+    reminderSyncQueue: createTaskQueue(),
   };
 }

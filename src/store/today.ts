@@ -24,7 +24,7 @@ async function readRecentHistory(repository: Repository, today: DayKey): Promise
 /** Reads the current day from the clock and loads everything that Today shows. */
 export async function loadToday({ repository, store }: Runtime): Promise<void> {
   const today = toDayKey(new Date());
-  // The entries are queued last, so no write can complete between that read and the state update.
+  // Queued together, so no write can complete between these reads and the state update.
   const [recentHistory, storedTodayEntries] = await Promise.all([
     readRecentHistory(repository, today),
     repository.entries.listByDay(today),

@@ -9,3 +9,8 @@ export function setTimeZone(timeZone) {
 export function setNow(timestamp) {
   jest.setSystemTime(new Date(timestamp));
 }
+
+/** Resolves once all pending promise callbacks have run, without moving the clock. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}

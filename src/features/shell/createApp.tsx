@@ -6,8 +6,7 @@ import type { Services } from '@/services/services';
 import { startRuntime } from '@/store/lifecycle';
 import { createRuntime } from '@/store/runtime';
 import { AppProviders } from './AppProviders';
-
-const ROUTES = require.context('../../../app', true, /\.tsx$/);
+import { ROUTES } from './routes';
 
 /** Starts the runtime at once, so the database opens while React mounts, or without React. */
 export function createApp(services: Services, controls: Controls): ComponentType {

@@ -1,0 +1,27 @@
+export const BRITISH_LOCALE = {
+  uses24HourClock: true,
+  weekStart: 1,
+  decimalSeparator: '.',
+  groupSeparator: ',',
+};
+export const AMERICAN_LOCALE = { ...BRITISH_LOCALE, uses24HourClock: false, weekStart: 0 };
+export const GERMAN_LOCALE = { ...BRITISH_LOCALE, decimalSeparator: ',', groupSeparator: '.' };
+
+export function createTestDevice(locale = BRITISH_LOCALE) {
+  let resumeListener;
+  return {
+    appVersion: '1.2.3',
+    getLocale: jest.fn(() => locale),
+    playHaptic: jest.fn(),
+    announceMessage: jest.fn(),
+    applyAppearance: jest.fn(),
+    openSystemSettings: jest.fn(async () => {}),
+    hasStaleTimeZone: jest.fn(() => false),
+    restartApp: jest.fn(async () => {}),
+    onResume(listener) {
+      resumeListener = listener;
+    },
+    /** Brings the app to the foreground. */
+    emitResume: () => resumeListener(),
+  };
+}
