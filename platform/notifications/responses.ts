@@ -14,7 +14,7 @@ import { defineBackgroundTask } from './backgroundTask';
 /** Connects `handler` to the listener, the background task and the response from before launch. */
 export function subscribeToResponses(handler: NotificationActionHandler): void {
   // The queue keeps the task alive while an earlier report of its press is still being handled.
-  const enqueueTask = createTaskQueue();
+  const queue = createTaskQueue();
 
   function handleResponse(response: NotificationResponse): Promise<void> {
     const action = parseAction(response);
@@ -22,7 +22,7 @@ export function subscribeToResponses(handler: NotificationActionHandler): void {
     if (Platform.OS === 'android' && action.kind !== 'open') {
       dismissNotificationAsync(response.notification.request.identifier).catch(() => undefined);
     }
-    return enqueueTask(() => handler(action));
+    return queue.runExclusive(() => handler(action));
   }
 
   defineBackgroundTask(handleResponse);

@@ -5,11 +5,11 @@ export type RunSetupStep = (key: string, step: () => Promise<unknown>) => Promis
 
 export function createSetupRunner(): RunSetupStep {
   // Steps run serially: on iOS, concurrent category registrations can overwrite each other.
-  const enqueueTask = createTaskQueue();
+  const queue = createTaskQueue();
   const completedKeys = new Set<string>();
 
   return (key, step) =>
-    enqueueTask(async () => {
+    queue.runExclusive(async () => {
       if (completedKeys.has(key)) return;
       await step();
       completedKeys.add(key);

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { createAmountDraft } from '@/domain/amountInput';
+import { type AmountDraft, createAmountDraft } from '@/domain/amountInput';
 import { formatAmount, GOAL_LIMITS } from '@/domain/amounts';
 import { getGlassAmount } from '@/domain/preferredAmounts';
 import { useAppState } from '@/store/hooks';
 import { AmountField, AmountHint } from '../forms/AmountField';
+import { CommonGoals } from './CommonGoals';
 import { StepPage, type StepProps } from './StepPage';
 import { validateGoalDraft } from './useOnboardingForm';
 
@@ -20,6 +21,8 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
   const goalMl = result.isValid ? result.value.amountMl : null;
   const needsConversion = goalMl !== null && field.value.unit !== unit;
   const glassMl = getGlassAmount(unit);
+
+  const changeGoal = (draft: AmountDraft): void => field.onChange({ ...draft, unit });
 
   async function continueIfValid(): Promise<void> {
     if (await form.trigger('goal')) onNext();
@@ -39,7 +42,7 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
           limits={GOAL_LIMITS}
           format={format}
           error={fieldState.error?.message}
-          onChange={(draft) => field.onChange({ ...draft, unit })}
+          onChange={changeGoal}
         >
           {goalMl !== null && (
             <AmountHint
@@ -47,6 +50,7 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
             />
           )}
         </AmountField>
+        <CommonGoals selectedMl={goalMl} format={format} onSelect={changeGoal} />
       </Card>
     </StepPage>
   );
