@@ -1,0 +1,156 @@
+import { screen } from '@testing-library/react-native';
+import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../standIns/testDevice';
+import { setNow } from '../support/clock';
+import { buildEntry } from '../support/records';
+import { launchApp } from './support/app';
+import { chooseOption, pickDate, pressButton, submitForm, swipeLeft } from './support/interactions';
+import {
+  getButton,
+  getOption,
+  listEntryRows,
+  listNamesByTestId,
+  queryButton,
+  queryHeading,
+} from './support/queries';
+
+const ENTRIES = [
+  buildEntry(800, '2026-12-24T10:00:00.000+01:00'),
+  buildEntry(2000, '2027-01-19T09:00:00.000+01:00'),
+  buildEntry(500, '2027-01-20T14:30:00.000+01:00'),
+];
+
+const getCalendarCell = (dayKey) => screen.getByTestId(`calendar-${dayKey}`);
+
+function openHistory(options) {
+  return launchApp({ path: '/history', entries: ENTRIES, ...options });
+}
+
+describe('Day', () => {
+  test('each cell is measured against the goal of its own day', async () => {
+    await openHistory({
+      goals: [
+        { id: 'first', goalMl: 2500, effectiveFrom: '2000-01-01' },
+        { id: 'second', goalMl: 500, effectiveFrom: '2027-01-20' },
+      ],
+    });
+    expect(getCalendarCell('2027-01-19')).toHaveAccessibleName(/2000 ml, 80% of goal/);
+    expect(getCalendarCell('2027-01-20')).toHaveAccessibleName(/500 ml, goal met/);
+  });
+
+  test('starts with today selected', async () => {
+    await openHistory();
+    expect(getCalendarCell('2027-01-21')).toHaveAccessibleName(/today.*selected/);
+  });
+
+  test('a future day is disabled unless it has entries', async () => {
+    await openHistory({ entries: [buildEntry(250, '2027-01-22T01:00:00.000+13:00')] });
+    expect(getCalendarCell('2027-01-22')).toBeEnabled();
+    expect(getCalendarCell('2027-01-23')).toBeDisabled();
+  });
+
+  test("a day's entries follow the unit and the 12-hour clock", async () => {
+    await openHistory({ unit: 'oz', locale: AMERICAN_LOCALE });
+    await pressButton(/^Wednesday 20 January/);
+    expect(listEntryRows()).toEqual(['16.9 fl oz, 2:30 PM']);
+  });
+
+  test.each([
+    ['a British device', { locale: BRITISH_LOCALE }, 'MTWTFSS'],
+    ['an American device', { locale: AMERICAN_LOCALE }, 'SMTWTFS'],
+    ['the Profile setting', { settings: { weekStart: 6 } }, 'SSMTWTF'],
+  ])('the week start follows %s', async (_source, options, expectedInitials) => {
+    await openHistory(options);
+    const initials = screen.getAllByText(/^[MTWFS]$/, { includeHiddenElements: true });
+    expect(initials.map(({ props }) => props.children).join('')).toBe(expectedInitials);
+  });
+
+  test('a drink added to a past day starts at the current time of day', async () => {
+    await openHistory();
+    await pressButton(/^Tuesday 5 January/);
+    await pressButton('Add a drink to this day');
+    await submitForm();
+    expect(listEntryRows()).toEqual(['250 ml, 15:10']);
+    expect(getCalendarCell('2027-01-05')).toHaveAccessibleName(/250 ml/);
+  });
+
+  test('moving an entry updates both days', async () => {
+    await openHistory();
+    await pressButton(/^Wednesday 20 January/);
+    await pressButton('500 ml, 14:30');
+    await pickDate('Date', '2027-01-19');
+    await submitForm();
+    expect(getCalendarCell('2027-01-19')).toHaveAccessibleName(/, 2500 ml/);
+    expect(getCalendarCell('2027-01-20')).toHaveAccessibleName(/, 0 ml/);
+  });
+
+  test('Undo restores a swiped entry', async () => {
+    await openHistory();
+    await pressButton(/^Wednesday 20 January/);
+    await swipeLeft(getButton('500 ml, 14:30'));
+    expect(listEntryRows()).toEqual([]);
+    await pressButton('Undo');
+    expect(listEntryRows()).toEqual(['500 ml, 14:30']);
+  });
+});
+
+test('Month lists the days up to today, latest first', async () => {
+  await openHistory();
+  await chooseOption('Month');
+  const rows = listNamesByTestId('total-row');
+  expect(rows).toHaveLength(21);
+  expect(rows.slice(0, 3)).toEqual([
+    'Thursday 21, 0 ml, 0% of goal',
+    'Wednesday 20, 500 ml, 25% of goal',
+    'Tuesday 19, 2000 ml, goal met',
+  ]);
+});
+
+test('Year lists twelve totals', async () => {
+  await openHistory();
+  await chooseOption('Year');
+  const rows = listNamesByTestId('total-row');
+  expect(rows).toHaveLength(12);
+  expect(rows[0]).toBe('January, 2500 ml');
+});
+
+test('a month opens its days and a day opens its entries', async () => {
+  await openHistory();
+  await chooseOption('Year');
+  await pressButton('Previous year');
+  await pressButton('December, 800 ml');
+  await pressButton(/^Thursday 24/);
+  expect(getOption('Day')).toBeChecked();
+  expect(listEntryRows()).toEqual(['800 ml, 10:00']);
+});
+
+test.each(['Day', 'Month', 'Year'])('an empty %s says so', async (viewName) => {
+  await openHistory({ entries: [] });
+  await chooseOption(viewName);
+  expect(screen.getByText('No records for this period.')).toBeOnTheScreen();
+});
+
+describe('paging', () => {
+  test('stops at the current month', async () => {
+    await openHistory();
+    await pressButton('Previous month');
+    expect(queryHeading('December 2026')).toBeOnTheScreen();
+    await pressButton('Next month');
+    expect(getButton('Next month')).toBeDisabled();
+  });
+
+  test('stops at January 2000', async () => {
+    setNow('2000-02-10T12:00+01:00');
+    await openHistory({ entries: [] });
+    await pressButton('Previous month');
+    expect(queryHeading('January 2000')).toBeOnTheScreen();
+    expect(getButton('Previous month')).toBeDisabled();
+  });
+
+  test('one tap returns to today', async () => {
+    await openHistory();
+    await pressButton('Previous month');
+    await pressButton('Back to today');
+    expect(queryHeading('Thursday 21 January')).toBeOnTheScreen();
+    expect(queryButton('Back to today')).toBeNull();
+  });
+});

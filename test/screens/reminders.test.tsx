@@ -1,0 +1,200 @@
+import { screen } from '@testing-library/react-native';
+import { describeOnPlatform } from '../platform/platforms';
+import { buildEntry, buildFixedReminder, buildIntervalReminder } from '../support/records';
+import {
+  launchApp,
+  listPendingNotifications,
+  pressNextNotification,
+  resumeApp,
+} from './support/app';
+import {
+  openTab,
+  pickTime,
+  pressButton,
+  toggleSwitch,
+  typeText,
+  waitForSheetAnimation,
+} from './support/interactions';
+import {
+  getButton,
+  listNamesByTestId,
+  listToastMessages,
+  queryButton,
+  queryHeading,
+} from './support/queries';
+
+const getNextReminderCard = () => screen.getByTestId('next-reminder');
+const queryBanner = () => screen.queryByText('Notifications are off');
+
+function openReminders(options) {
+  return launchApp({ path: '/reminders', reminders: [buildFixedReminder()], ...options });
+}
+
+test('each reminder is described in words', async () => {
+  await openReminders({
+    reminders: [buildFixedReminder({ advance: true }), buildIntervalReminder({ weekdays: 62 })],
+  });
+  expect(listNamesByTestId('reminder-row')).toEqual([
+    'First glass, 10:00 · Every day, Alert 5 min before',
+    'At my desk, Every 2 h · 09:00–17:00\nWeekdays',
+  ]);
+});
+
+test('the card names the next reminder due', async () => {
+  await openReminders({ reminders: [buildFixedReminder(), buildIntervalReminder()] });
+  expect(getNextReminderCard()).toHaveTextContent(/17:00 today.*At my desk/);
+});
+
+describe("a reminder's switch", () => {
+  test('cancels its notifications', async () => {
+    const app = await openReminders();
+    expect(listPendingNotifications(app)).toHaveLength(7);
+    await toggleSwitch('First glass');
+    expect(screen.getByRole('switch', { name: 'First glass' })).not.toBeChecked();
+    expect(listPendingNotifications(app)).toEqual([]);
+  });
+
+  test('stays on after a failed write', async () => {
+    const app = await openReminders();
+    app.setWritesFailing(true);
+    await toggleSwitch('First glass');
+    expect(screen.getByRole('switch', { name: 'First glass' })).toBeChecked();
+    expect(listToastMessages()).toEqual(['Couldn’t save that reminder. Please try again.']);
+  });
+});
+
+describe('the permission banner', () => {
+  test('requests a permission that was skipped', async () => {
+    const app = await openReminders({ permission: 'undetermined' });
+    await pressButton('Allow notifications');
+    expect(queryBanner()).toBeNull();
+    expect(listPendingNotifications(app)).toHaveLength(7);
+  });
+
+  test('opens system settings for a permission that was refused', async () => {
+    const { device } = await openReminders({ permission: 'denied' });
+    await pressButton('Open settings');
+    expect(device.openSystemSettings).toHaveBeenCalledWith('notifications');
+  });
+
+  test('clears on resume once the permission is granted', async () => {
+    const app = await openReminders({ permission: 'denied' });
+    expect(queryBanner()).toBeOnTheScreen();
+    app.scheduler.system.setState({ permission: 'granted' });
+    await resumeApp(app);
+    expect(queryBanner()).toBeNull();
+  });
+});
+
+test('"not delivered" shows from a scheduling failure until the next success', async () => {
+  const app = await openReminders();
+  jest.spyOn(app.scheduler, 'schedule').mockRejectedValueOnce(new Error('Scheduling failed'));
+  await resumeApp(app);
+  expect(screen.getByText('not delivered')).toBeOnTheScreen();
+  await resumeApp(app);
+  expect(screen.queryByText('not delivered')).toBeNull();
+});
+
+describe('the cap warning', () => {
+  test('says until when reminders are set', async () => {
+    await openReminders({ reminders: [buildIntervalReminder({ intervalMin: 30 })] });
+    expect(screen.getByText('Set until 13:00 on Monday 25 Jan')).toBeOnTheScreen();
+  });
+
+  test('is absent while every notification fits', async () => {
+    await openReminders({ reminders: [buildIntervalReminder()] });
+    expect(screen.queryByTestId('cap-warning')).toBeNull();
+  });
+});
+
+describe('quiet hours', () => {
+  test('a later end silences a reminder', async () => {
+    const app = await openReminders();
+    await pickTime('Quiet until', '10:30');
+    expect(getButton(/^First glass/)).toHaveTextContent(/Silenced by quiet hours/);
+    expect(listPendingNotifications(app)).toEqual([]);
+  });
+
+  test('switching them off schedules a night reminder', async () => {
+    await openReminders({ reminders: [buildFixedReminder({ timeOfDay: '23:00' })] });
+    expect(getNextReminderCard()).toHaveTextContent(/Nothing is coming up/);
+    await toggleSwitch('Quiet hours');
+    expect(getNextReminderCard()).toHaveTextContent(/23:00 today/);
+  });
+
+  test('an equal start and end are refused', async () => {
+    await openReminders();
+    await pickTime('Quiet from', '07:00');
+    expect(screen.getByText('Choose different start and end times')).toBeOnTheScreen();
+    expect(getButton('Quiet from')).toHaveAccessibilityValue({ text: '22:00' });
+  });
+});
+
+test('the rest switch pauses interval reminders on a day whose goal is met', async () => {
+  await openReminders({
+    reminders: [buildIntervalReminder()],
+    entries: [buildEntry(2000, '2027-01-21T09:00:00.000+01:00')],
+  });
+  await toggleSwitch('Rest once the goal is met');
+  expect(getButton(/^At my desk/)).toHaveTextContent(/Resting until tomorrow/);
+  expect(getNextReminderCard()).toHaveTextContent(/09:00 tomorrow/);
+});
+
+test('a snooze becomes the next reminder', async () => {
+  const app = await openReminders();
+  await pressNextNotification(app, 'snooze');
+  expect(getNextReminderCard()).toHaveTextContent(/snoozed.*15:20 today/);
+});
+
+describe("a notification's body opens Today", () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openReminders();
+  });
+
+  test('from another tab', async () => {
+    await pressNextNotification(app, 'open');
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+
+  test('from a sheet', async () => {
+    await openTab('Profile');
+    await pressButton(/^Daily goal/);
+    await pressNextNotification(app, 'open');
+    await waitForSheetAnimation();
+    expect(queryHeading('Daily goal')).toBeNull();
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+
+  test('from the reminder form', async () => {
+    await pressButton('Add reminder');
+    await pressNextNotification(app, 'open');
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+
+  test('from a changed reminder form, after Discard', async () => {
+    await pressButton('Add reminder');
+    await typeText('Label', 'Lunch');
+    await pressNextNotification(app, 'open');
+    await pressButton('Discard');
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+});
+
+describeOnPlatform('android', () => {
+  test('the late reminders row opens the alarm and battery settings', async () => {
+    const { device } = await openReminders();
+    await pressButton(/^Reminders arriving late/);
+    await pressButton('Open alarm settings');
+    await pressButton('Open battery settings');
+    expect(device.openSystemSettings.mock.calls).toEqual([['exactAlarms'], ['battery']]);
+  });
+});
+
+describeOnPlatform('ios', () => {
+  test('the late reminders row is absent', async () => {
+    await openReminders();
+    expect(queryButton(/^Reminders arriving late/)).toBeNull();
+  });
+});

@@ -1,0 +1,146 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StyleSheet } from 'react-native';
+import { createInstallation } from '../support/installation';
+import { launchApp, openLink, renderApp } from './support/app';
+import { flushUpdates, openTab, pressButton } from './support/interactions';
+import { getButton, queryButton, queryHeading } from './support/queries';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
+
+test('each tab opens its screen and becomes selected', async () => {
+  await launchApp();
+  for (const name of ['History', 'Stats', 'Reminders', 'Profile', 'Today']) {
+    await openTab(name);
+    expect(queryHeading(name)).toBeOnTheScreen();
+    expect(screen.getByLabelText(name)).toBeSelected();
+  }
+});
+
+test('the splash screen stays until the database has opened', async () => {
+  const services = (await createInstallation()).createServices();
+  await services.repository.open();
+  let resolveOpen;
+  services.repository.open = () => new Promise((resolve) => (resolveOpen = resolve));
+  await renderApp(services);
+  expect(hideSplashScreen).not.toHaveBeenCalled();
+  resolveOpen();
+  await flushUpdates();
+  expect(hideSplashScreen).toHaveBeenCalled();
+});
+
+describe('an unknown link', () => {
+  test.each(['/missing', '/reminder?id=missing'])('%s offers a way to Today', async (path) => {
+    await launchApp({ tab: 'Profile' });
+    await openLink(path);
+    expect(queryHeading('Page not found')).toBeOnTheScreen();
+    await pressButton('Go to Today');
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+
+  test('offers a way to onboarding on a first launch', async () => {
+    await launchApp({ isOnboarded: false, path: '/missing' });
+    await pressButton('Open Brimful');
+    expect(queryButton('Get started')).toBeOnTheScreen();
+  });
+});
+
+test('a render error shows a screen whose button restores the app', async () => {
+  const { device } = await launchApp();
+  const getAppVersion = jest.fn(() => {
+    throw new Error('Render failed');
+  });
+  Object.defineProperty(device, 'appVersion', { get: getAppVersion });
+  // React logs every error that a boundary catches.
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  await openTab('Profile');
+  consoleError.mockRestore();
+  expect(queryHeading('Something went wrong')).toBeOnTheScreen();
+
+  getAppVersion.mockReturnValue('1.2.3');
+  await pressButton('Try again');
+  await openTab('Profile');
+  expect(queryHeading('Profile')).toBeOnTheScreen();
+});
+
+describe.each([
+  [
+    'is unavailable',
+    () => {
+      throw new Error('unable to open database file');
+    },
+    /has free storage/,
+  ],
+  [
+    'is damaged',
+    () => {
+      throw new Error('file is not a database');
+    },
+    /looks damaged/,
+  ],
+  [
+    'is from a newer version',
+    (_sql, _parameters, onRow) => onRow({ user_version: 999 }),
+    /newer version of Brimful/,
+  ],
+])('a database that %s', (_failureName, runVersionQuery, expectedMessage) => {
+  beforeEach(async () => {
+    const installation = await createInstallation();
+    jest.spyOn(installation.file, 'each').mockImplementationOnce(runVersionQuery);
+    await renderApp(installation.createServices());
+  });
+
+  test('replaces the splash screen with the cause', () => {
+    expect(hideSplashScreen).toHaveBeenCalled();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('opens on Retry once the cause is gone', async () => {
+    await pressButton('Retry');
+    expect(queryHeading('Today')).toBeOnTheScreen();
+  });
+});
+
+describe('the safe area', () => {
+  const INSETS = { top: 59, bottom: 48, left: 0, right: 0 };
+
+  /** Jest computes no layout, so this adds up the styles that hold `element` off the bottom. */
+  function sumBottomOffsets(element) {
+    if (element === null) return 0;
+    const isHostElement = typeof element.type === 'string';
+    const style = isHostElement ? StyleSheet.flatten(element.props.style) : undefined;
+    const { bottom = 0, marginBottom = 0, paddingBottom = 0 } = style ?? {};
+    return bottom + marginBottom + paddingBottom + sumBottomOffsets(element.parent);
+  }
+
+  beforeEach(async () => {
+    await launchApp();
+    fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+      nativeEvent: { insets: INSETS },
+    });
+  });
+
+  test('a page starts below the status bar', () => {
+    const spacers = screen.root.findAll(
+      ({ type, props }) =>
+        type === 'View' && StyleSheet.flatten(props.style)?.height === INSETS.top,
+    );
+    expect(spacers).toHaveLength(1);
+  });
+
+  test('the tab bar clears the bottom inset', () => {
+    const tabBar = screen.UNSAFE_getByProps({ role: 'tablist' });
+    const { height } = StyleSheet.flatten(tabBar.props.style);
+    expect(tabBar.parent).toHaveStyle({ bottom: 0, height: height + INSETS.bottom });
+  });
+
+  test("a page's Save button has a gap above the bottom inset", async () => {
+    await openLink('/reminder');
+    expect(sumBottomOffsets(getButton('Save'))).toBeGreaterThan(INSETS.bottom);
+  });
+
+  test("a sheet's Save button has a gap above the bottom inset", async () => {
+    await pressButton('Custom');
+    expect(sumBottomOffsets(getButton('Save'))).toBeGreaterThan(INSETS.bottom);
+  });
+});
