@@ -3,6 +3,8 @@ const ZERO_CODE_POINTS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,
   0x1040, 0x17e0,
 ];
+/** Excludes superscripts, fractions and circled numbers: NFKC would rewrite "10³" as "103". */
+const NORMALIZABLE_TEXT = /[^\p{No}]+/gu;
 const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const ARABIC_DECIMAL_SEPARATOR = /\u066b/g;
 const ARABIC_GROUP_SEPARATOR = /\u066c/g;
@@ -19,7 +21,7 @@ function convertToAsciiDigit(character: string): string {
 /** Rewrites full-width forms, local digits and Arabic separators as ASCII, and trims the text. */
 export function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(NORMALIZABLE_TEXT, (part) => part.normalize('NFKC'))
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(ARABIC_GROUP_SEPARATOR, ' ')

@@ -3,6 +3,8 @@ export interface TaskQueue {
   runExclusive<T>(task: () => Promise<T>): Promise<T>;
   /** Runs `task` after every earlier exclusive task, concurrently with other shared tasks. */
   runShared<T>(task: () => Promise<T>): Promise<T>;
+  /** Resolves once no task is left, including tasks that are added meanwhile. */
+  waitUntilIdle(): Promise<void>;
 }
 
 export function createTaskQueue(): TaskQueue {
@@ -19,6 +21,13 @@ export function createTaskQueue(): TaskQueue {
       const result = afterExclusiveTasks.then(task);
       afterAllTasks = waitUntilSettled([afterAllTasks, result]);
       return result;
+    },
+    async waitUntilIdle() {
+      let awaitedTasks: Promise<void>;
+      do {
+        awaitedTasks = afterAllTasks;
+        await awaitedTasks;
+      } while (awaitedTasks !== afterAllTasks);
     },
   };
 }

@@ -8,6 +8,8 @@ const MAX_NAME_LENGTH = 40;
  */
 const CHARACTER =
   /(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.)*/gu;
+/** Includes the Unicode line and paragraph separators. */
+const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029]+/gu;
 /** Bounds input that consists mostly of combining code points. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
@@ -24,10 +26,7 @@ export function getInitial(name: string): string {
 
 /** Validates a profile name or a reminder label, and returns it trimmed and on one line. */
 export function validateName(text: string): Validation<string> {
-  const name = text
-    .trim()
-    .replace(/[\t\r\n]+/g, ' ')
-    .replaceAll('\0', '');
+  const name = text.replace(CONTROL_CHARACTERS, ' ').trim();
   const isTooLong =
     name.length > MAX_NAME_LENGTH * MAX_CODE_UNITS_PER_CHARACTER ||
     splitCharacters(name).length > MAX_NAME_LENGTH;

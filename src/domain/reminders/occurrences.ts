@@ -18,18 +18,15 @@ export interface Occurrence {
   fireAt: Date;
   /** `null` if it fires once. */
   weekly: WeeklyTime | null;
-}
-
-export interface OccurrencePair {
-  main: Occurrence;
-  advance: Occurrence | null;
+  /** For an advance alert, the id of the occurrence that it announces. */
+  mainId?: string;
 }
 
 export function listFixedOccurrences(
   reminder: Reminder & FixedSchedule,
   quietHours: QuietHours | null,
   now: Date,
-): OccurrencePair[] {
+): Occurrence[] {
   /** Returns `null` inside quiet hours. */
   function createWeekly(
     kind: NotificationKind,
@@ -59,7 +56,7 @@ export function listFixedOccurrences(
     const advance = reminder.advance
       ? createWeekly('advance', day, minute - ADVANCE_MINUTES)
       : null;
-    return [{ main, advance }];
+    return advance ? [main, { ...advance, mainId: main.id }] : [main];
   });
 }
 
@@ -81,10 +78,11 @@ interface IntervalOptions {
   limit: number;
 }
 
+/** Lists the reminder's firings before their advance alerts. */
 export function listIntervalOccurrences(
   reminder: Reminder,
   options: IntervalOptions,
-): OccurrencePair[] {
+): Occurrence[] {
   const { quietHours, now } = options;
   const createOnce = (kind: NotificationKind, fireAt: Date): Occurrence => ({
     id: `${reminder.id}.${kind}.${fireAt.getTime()}`,
@@ -94,14 +92,18 @@ export function listIntervalOccurrences(
     weekly: null,
   });
 
-  return listIntervalFirings(reminder, options).map((fireAt) => {
-    const advanceAt = subMinutes(fireAt, ADVANCE_MINUTES);
-    const hasAdvance = reminder.advance && advanceAt > now && !isQuietTime(advanceAt, quietHours);
-    return {
-      main: createOnce('reminder', fireAt),
-      advance: hasAdvance ? createOnce('advance', advanceAt) : null,
-    };
-  });
+  const firings = listIntervalFirings(reminder, options).map((fireAt) =>
+    createOnce('reminder', fireAt),
+  );
+  if (!reminder.advance) return firings;
+
+  const advances = firings
+    .map(({ id, fireAt }) => ({
+      ...createOnce('advance', subMinutes(fireAt, ADVANCE_MINUTES)),
+      mainId: id,
+    }))
+    .filter(({ fireAt }) => fireAt > now && !isQuietTime(fireAt, quietHours));
+  return [...firings, ...advances];
 }
 
 function listIntervalFirings(

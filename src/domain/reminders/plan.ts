@@ -5,7 +5,6 @@ import {
   listFixedOccurrences,
   listIntervalOccurrences,
   type Occurrence,
-  type OccurrencePair,
 } from './occurrences';
 import type { QuietHours } from './quietHours';
 import { listSnoozeOccurrences } from './snoozes';
@@ -31,31 +30,18 @@ export interface ReminderPlan {
   finalReminder: Occurrence | null;
 }
 
-export function buildReminderPlan({
-  reminders,
-  snoozes,
-  quietHours,
-  isPausedToday,
-  now,
-}: PlanInput): ReminderPlan {
-  const enabledReminders = reminders.filter((reminder) => reminder.enabled);
-  const resumeAt = isPausedToday ? getNextMidnight(now) : now;
-
-  const snoozed = enabledReminders.flatMap((reminder) =>
-    listSnoozeOccurrences(reminder, snoozes, quietHours, now),
-  );
-  const pairs = enabledReminders.flatMap((reminder) =>
-    reminder.kind === 'fixed'
-      ? listFixedOccurrences(reminder, quietHours, now)
-      : listIntervalOccurrences(reminder, { quietHours, now, resumeAt, limit: MAX_PENDING_COUNT }),
-  );
-  const scheduled = pairs.flatMap(({ main, advance }) => (advance ? [main, advance] : [main]));
+export function buildReminderPlan(input: PlanInput): ReminderPlan {
+  const candidates = input.reminders
+    .filter((reminder) => reminder.enabled)
+    .flatMap((reminder) => listOccurrences(reminder, input));
+  const snoozed = candidates.filter(({ kind }) => kind === 'snooze');
+  const scheduled = candidates.filter(({ kind }) => kind !== 'snooze');
 
   const keptSnoozes = sortSoonestFirst(snoozed).slice(0, MAX_PENDING_COUNT);
   const soonest = sortSoonestFirst(scheduled).slice(0, MAX_PENDING_COUNT - keptSnoozes.length);
-  const occurrences = sortSoonestFirst([...keptSnoozes, ...removeOrphanedAdvances(soonest, pairs)]);
+  const occurrences = sortSoonestFirst([...keptSnoozes, ...removeOrphanedAdvances(soonest)]);
 
-  const isCapped = snoozed.length + scheduled.length > MAX_PENDING_COUNT;
+  const isCapped = candidates.length > MAX_PENDING_COUNT;
   const finalReminder = occurrences.findLast(
     ({ kind, weekly }) => kind === 'reminder' && (isCapped || weekly === null),
   );
@@ -74,18 +60,36 @@ export function findNextReminder(occurrences: readonly Occurrence[], now: Date):
   );
 }
 
+/** At most one for each instant, though clock changes and quiet hours can move several onto it. */
+function listOccurrences(
+  reminder: Reminder,
+  { snoozes, quietHours, isPausedToday, now }: PlanInput,
+): Occurrence[] {
+  const snoozed = listSnoozeOccurrences(reminder, snoozes, quietHours, now);
+  if (reminder.kind === 'fixed') {
+    // A weekly occurrence takes priority over a snooze, because it also covers later weeks.
+    return keepFirstPerInstant([...listFixedOccurrences(reminder, quietHours, now), ...snoozed]);
+  }
+  const resumeAt = isPausedToday ? getNextMidnight(now) : now;
+  const options = { quietHours, now, resumeAt, limit: MAX_PENDING_COUNT };
+  return keepFirstPerInstant([...snoozed, ...listIntervalOccurrences(reminder, options)]);
+}
+
+function keepFirstPerInstant(occurrences: readonly Occurrence[]): Occurrence[] {
+  const occurrencesByInstant = new Map<number, Occurrence>();
+  for (const occurrence of occurrences) {
+    const instant = occurrence.fireAt.getTime();
+    if (!occurrencesByInstant.has(instant)) occurrencesByInstant.set(instant, occurrence);
+  }
+  return [...occurrencesByInstant.values()];
+}
+
 function sortSoonestFirst(occurrences: readonly Occurrence[]): Occurrence[] {
   return [...occurrences].sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
 }
 
 /** Removes each advance alert whose reminder is not among `occurrences`. */
-function removeOrphanedAdvances(
-  occurrences: readonly Occurrence[],
-  pairs: readonly OccurrencePair[],
-): Occurrence[] {
-  const remaining = new Set(occurrences);
-  for (const { main, advance } of pairs) {
-    if (advance && !remaining.has(main)) remaining.delete(advance);
-  }
-  return [...remaining];
+function removeOrphanedAdvances(occurrences: readonly Occurrence[]): Occurrence[] {
+  const ids = new Set(occurrences.map(({ id }) => id));
+  return occurrences.filter(({ mainId }) => mainId === undefined || ids.has(mainId));
 }
