@@ -22,6 +22,7 @@ const CORRUPTION_MESSAGE = /malformed|not a database/;
 export function createDatabase(openConnection: () => Promise<SqlConnection>): Database {
   const queue = createTaskQueue();
   let activeConnection: SqlConnection | null = null;
+  let isDamaged = false;
 
   async function openMigratedConnection(): Promise<SqlConnection> {
     const connection = await openConnection();
@@ -34,6 +35,16 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
     }
   }
 
+  async function openDatabase(): Promise<void> {
+    if (isDamaged) {
+      // The connection caches the corrupt pages, so a retry needs a new one.
+      await activeConnection?.closeAsync().catch(() => undefined);
+      activeConnection = null;
+      isDamaged = false;
+    }
+    activeConnection ??= await openMigratedConnection().catch(throwOpenError);
+  }
+
   function getConnection(): SqlConnection {
     if (!activeConnection) throw new Error('The database is not open');
     return activeConnection;
@@ -44,7 +55,15 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   function queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-    return queue.runShared(() => getConnection().getAllAsync<Row>(sql, parameters));
+    return queue.runShared(() =>
+      getConnection().getAllAsync<Row>(sql, parameters).catch(throwReadError),
+    );
+  }
+
+  function throwReadError(cause: unknown): never {
+    if (!isCorruptionError(cause)) throw cause;
+    isDamaged = true;
+    throw new RepositoryOpenError('damaged', { cause });
   }
 
   async function queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row> {
@@ -54,11 +73,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   return {
-    open: () =>
-      queue.runExclusive(async () => {
-        activeConnection ??= await openMigratedConnection().catch(throwOpenError);
-      }),
-    waitUntilIdle: () => queue.runExclusive(() => Promise.resolve()),
+    open: () => queue.runExclusive(openDatabase),
+    waitUntilIdle: queue.waitUntilIdle,
     queryRows,
     queryRow,
     runExclusive,
@@ -67,8 +83,12 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   };
 }
 
+function isCorruptionError(error: unknown): boolean {
+  return CORRUPTION_MESSAGE.test(String(error));
+}
+
 function throwOpenError(cause: unknown): never {
   if (cause instanceof RepositoryOpenError) throw cause;
-  const failure = CORRUPTION_MESSAGE.test(String(cause)) ? 'damaged' : 'unavailable';
+  const failure = isCorruptionError(cause) ? 'damaged' : 'unavailable';
   throw new RepositoryOpenError(failure, { cause });
 }

@@ -1,3 +1,4 @@
+import type { WaterEntry } from '@/domain/model';
 import type { EntryRepository } from '@/services/entryRepository';
 import type { Database } from './database';
 import { insertRow, updateRow } from './rows';
@@ -12,10 +13,11 @@ export function createEntryRepository(database: Database): EntryRepository {
 
     delete: (entryIds) =>
       database.runExclusive(async (connection) => {
-        await connection.runAsync(
-          'DELETE FROM WaterEntry WHERE id IN (SELECT value FROM json_each(?))',
-          [JSON.stringify(entryIds)],
-        );
+        const fromClause = 'FROM WaterEntry WHERE id IN (SELECT value FROM json_each(?))';
+        const parameters = [JSON.stringify(entryIds)];
+        const rows = await connection.getAllAsync<WaterEntry>(`SELECT * ${fromClause}`, parameters);
+        await connection.runAsync(`DELETE ${fromClause}`, parameters);
+        return rows;
       }),
 
     listByDay: (dayKey) =>

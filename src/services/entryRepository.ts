@@ -5,7 +5,8 @@ export interface EntryRepository {
   insert(entry: WaterEntry): Promise<void>;
   /** Rejects if no row has the entry's id. */
   update(entry: WaterEntry): Promise<void>;
-  delete(entryIds: readonly string[]): Promise<void>;
+  /** Returns the deleted rows. Ids that have no row are ignored. */
+  delete(entryIds: readonly string[]): Promise<WaterEntry[]>;
   /** Unordered. */
   listByDay(dayKey: DayKey): Promise<WaterEntry[]>;
   /** The distinct amounts in `range`: most logged first, then most recently logged. */

@@ -5,6 +5,7 @@ import type { StatisticsRepository } from './statisticsRepository';
 
 export type OpenFailure = 'unavailable' | 'damaged' | 'newerVersion';
 
+/** A read also rejects with `damaged`, because opening does not check every page of the file. */
 export class RepositoryOpenError extends Error {
   constructor(
     readonly failure: OpenFailure,
@@ -18,7 +19,7 @@ export class RepositoryOpenError extends Error {
 export interface Repository {
   /** Opens and migrates the database. Rejects with `RepositoryOpenError`, and may be retried. */
   open(): Promise<void>;
-  /** Resolves when every earlier call has settled. */
+  /** Resolves once no call is in progress, including calls that are made meanwhile. */
   waitUntilIdle(): Promise<void>;
   entries: EntryRepository;
   preferences: PreferencesRepository;

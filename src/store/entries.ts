@@ -57,30 +57,32 @@ export async function updateDrink(
 }
 
 export async function deleteDrink(runtime: Runtime, entry: WaterEntry): Promise<boolean> {
-  const isDeleted = await deleteEntries(runtime, [entry], DELETE_ERROR);
-  if (isDeleted) {
-    showDeletedNotice(runtime, entry);
-    removeFromLoggedNotice(runtime, entry.id);
-    announceProgress(runtime, 'Drink deleted');
-  }
-  return isDeleted;
+  const deletedRows = await deleteEntries(runtime, [entry], DELETE_ERROR);
+  if (!deletedRows) return false;
+
+  // Undo restores the stored row: `entry` may show an optimistic change whose write failed.
+  for (const row of deletedRows) showDeletedNotice(runtime, row);
+  removeFromLoggedNotice(runtime, entry.id);
+  announceProgress(runtime, 'Drink deleted');
+  return true;
 }
 
 /** Reverts what `notice` reports, once. If that fails, the notice returns for another attempt. */
 export async function undoNotice(
   runtime: Runtime,
   notice: Extract<Notice, { kind: 'logged' | 'deleted' }>,
-): Promise<void> {
-  if (!dismissNotice(runtime, notice)) return;
+): Promise<boolean> {
+  if (!dismissNotice(runtime, notice)) return false;
 
   const isUndone =
     notice.kind === 'logged'
-      ? await deleteEntries(runtime, notice.entries, UNDO_ERROR)
+      ? (await deleteEntries(runtime, notice.entries, UNDO_ERROR)) !== null
       : await insertEntry(runtime, notice.entry, UNDO_ERROR);
 
   if (isUndone) announceProgress(runtime, 'Undone');
   else if (notice.kind === 'logged') addToLoggedNotice(runtime, notice.entries);
   else showDeletedNotice(runtime, notice.entry);
+  return isUndone;
 }
 
 function insertEntry(runtime: Runtime, entry: WaterEntry, errorMessage: string): Promise<boolean> {
@@ -89,15 +91,18 @@ function insertEntry(runtime: Runtime, entry: WaterEntry, errorMessage: string):
   );
 }
 
-function deleteEntries(
+/** Returns the deleted rows, or `null` if the write failed. */
+async function deleteEntries(
   runtime: Runtime,
   entries: readonly WaterEntry[],
   errorMessage: string,
-): Promise<boolean> {
+): Promise<WaterEntry[] | null> {
   const entryIds = entries.map(({ id }) => id);
-  return commitEntryChange(runtime, { kind: 'delete', entryIds }, errorMessage, () =>
-    runtime.repository.entries.delete(entryIds),
-  );
+  let deletedRows: WaterEntry[] | null = null;
+  await commitEntryChange(runtime, { kind: 'delete', entryIds }, errorMessage, async () => {
+    deletedRows = await runtime.repository.entries.delete(entryIds);
+  });
+  return deletedRows;
 }
 
 /** Plays the haptic as soon as the change is on screen, without waiting for its write. */

@@ -1,7 +1,7 @@
 import { applyEntryChange, type EntryChange } from '@/domain/entries';
 import { showMessage } from './notices';
 import type { Runtime } from './runtime';
-import { refreshToday } from './today';
+import { hasDayChanged, refreshToday } from './today';
 
 /**
  * Shows `change` immediately and then runs `write`. If the write fails, the change is reverted and
@@ -15,6 +15,8 @@ export async function commitEntryChange(
 ): Promise<boolean> {
   const { store } = runtime;
   store.setState((state) => ({ pendingEntryChanges: [...state.pendingEntryChanges, change] }));
+  // Queued before the write, so that its confirmation reports the new day's total.
+  if (hasDayChanged(runtime)) void refreshToday(runtime);
   try {
     await write();
   } catch {

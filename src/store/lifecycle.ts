@@ -1,9 +1,9 @@
-import { getNextMidnight, toDayKey } from '@/domain/days';
+import { getNextMidnight } from '@/domain/days';
 import { loadStoredData } from './loading';
 import { handleNotificationAction } from './reminders/notificationActions';
 import { syncReminders, watchReminderInputs } from './reminders/sync';
 import type { Runtime } from './runtime';
-import { refreshToday } from './today';
+import { hasDayChanged, refreshToday } from './today';
 
 /** Timers ignore changes to the clock and time zone, so the date is also checked this often. */
 const CLOCK_CHECK_INTERVAL_MS = 60_000;
@@ -35,11 +35,11 @@ async function syncWithClock(runtime: Runtime): Promise<void> {
   const { device, repository, store } = runtime;
   if (device.hasStaleTimeZone()) {
     await repository.waitUntilIdle();
-    await device.restartApp();
-    return;
+    // If the restart fails, the app continues in the old zone and the next check tries again.
+    await device.restartApp().catch(() => undefined);
   }
-  const { loadStatus, today } = store.getState();
-  if (loadStatus === 'ready' && today !== toDayKey(new Date())) await refreshToday(runtime);
+  if (store.getState().loadStatus === 'ready' && hasDayChanged(runtime))
+    await refreshToday(runtime);
 }
 
 function scheduleClockCheck(runtime: Runtime): void {

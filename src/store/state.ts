@@ -37,6 +37,8 @@ export interface AppState extends Preferences {
   shouldRescheduleAll: boolean;
   /** Changes each time the body of a notification is tapped. */
   lastOpenPressId: string | null;
+  /** The latest button press whose failure was reported to the user. */
+  lastFailedPressId: string | null;
 }
 
 export function createInitialState(locale: DeviceLocale, today: DayKey): AppState {
@@ -59,5 +61,6 @@ export function createInitialState(locale: DeviceLocale, today: DayKey): AppStat
     failedReminderIds: [],
     shouldRescheduleAll: true,
     lastOpenPressId: null,
+    lastFailedPressId: null,
   };
 }

@@ -32,12 +32,15 @@ export async function loadToday({ repository, store }: Runtime): Promise<void> {
   store.setState({ ...recentHistory, today, storedTodayEntries });
 }
 
+export function hasDayChanged({ store }: Runtime): boolean {
+  return store.getState().today !== toDayKey(new Date());
+}
+
 /** Moves to the new day if the date has changed; otherwise updates the streak and amount usage. */
 export async function refreshToday(runtime: Runtime): Promise<void> {
   const { repository, store } = runtime;
   await attemptTask(runtime, READ_ERROR, async () => {
-    const { today } = store.getState();
-    if (today === toDayKey(new Date())) store.setState(await readRecentHistory(repository, today));
-    else await loadToday(runtime);
+    if (hasDayChanged(runtime)) await loadToday(runtime);
+    else store.setState(await readRecentHistory(repository, store.getState().today));
   });
 }

@@ -32,6 +32,7 @@ export async function createInstallation({
     device,
     shouldStatementFail,
     readContents: () => readContents(directDatabase),
+    queryRows: directDatabase.queryRows,
 
     setWritesFailing(areFailing) {
       shouldStatementFail.mockImplementation((sql) => areFailing && isWriteStatement(sql));

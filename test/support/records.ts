@@ -69,3 +69,18 @@ export function buildContents({
     ...tables,
   };
 }
+
+export function buildGoal(goalMl) {
+  return { goalMl, metFromMl: goalMl };
+}
+
+export function buildOnboardingAnswers(overrides = {}) {
+  return {
+    name: null,
+    unit: 'ml',
+    avatarColor: '#0068D6',
+    goal: buildGoal(2000),
+    shouldRequestPermission: false,
+    ...overrides,
+  };
+}

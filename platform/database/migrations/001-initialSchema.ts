@@ -1,5 +1,12 @@
-const DAY_PATTERN = '[0-9][0-9][0-9][0-9]-[01][0-9]-[0-3][0-9]';
-const TIME_PATTERN = '[0-2][0-9]:[0-5][0-9]';
+/** True for a real `YYYY-MM-DD` date. The modifier makes SQLite normalize a day such as 02-30. */
+function buildDayCheck(expression: string): string {
+  return `date(${expression}, '+0 days') IS ${expression}`;
+}
+
+/** True for `HH:mm`. */
+function buildTimeCheck(expression: string): string {
+  return `${expression} GLOB '[0-2][0-9]:[0-5][0-9]' AND ${expression} < '24:00'`;
+}
 
 const RECORD_TABLES = `
   CREATE TABLE Profile (
@@ -13,8 +20,8 @@ const RECORD_TABLES = `
   CREATE TABLE Settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     quietEnabled INTEGER NOT NULL CHECK (quietEnabled IN (0, 1)),
-    quietStart TEXT NOT NULL CHECK (quietStart GLOB '${TIME_PATTERN}'),
-    quietEnd TEXT NOT NULL CHECK (quietEnd GLOB '${TIME_PATTERN}' AND quietEnd <> quietStart),
+    quietStart TEXT NOT NULL CHECK (${buildTimeCheck('quietStart')}),
+    quietEnd TEXT NOT NULL CHECK (${buildTimeCheck('quietEnd')} AND quietEnd <> quietStart),
     permission TEXT NOT NULL CHECK (permission IN ('granted', 'denied', 'undetermined')),
     onboarded INTEGER NOT NULL CHECK (onboarded IN (0, 1)),
     appearance TEXT NOT NULL CHECK (appearance IN ('system', 'light', 'dark')),
@@ -26,7 +33,7 @@ const RECORD_TABLES = `
     id TEXT PRIMARY KEY,
     goalMl INTEGER NOT NULL CHECK (goalMl BETWEEN 500 AND 6000),
     metFromMl INTEGER NOT NULL CHECK (metFromMl BETWEEN 1 AND goalMl),
-    effectiveFrom TEXT NOT NULL UNIQUE CHECK (effectiveFrom GLOB '${DAY_PATTERN}')
+    effectiveFrom TEXT NOT NULL UNIQUE CHECK (${buildDayCheck('effectiveFrom')})
   ) STRICT;
 
   CREATE TABLE QuickAmount (
@@ -38,8 +45,12 @@ const RECORD_TABLES = `
   CREATE TABLE WaterEntry (
     id TEXT PRIMARY KEY,
     amountMl INTEGER NOT NULL CHECK (amountMl BETWEEN 10 AND 5000),
-    loggedAt TEXT NOT NULL CHECK (loggedAt GLOB '${DAY_PATTERN}T${TIME_PATTERN}*'),
-    dayKey TEXT NOT NULL CHECK (dayKey GLOB '${DAY_PATTERN}'),
+    loggedAt TEXT NOT NULL CHECK (
+      ${buildDayCheck('substr(loggedAt, 1, 10)')}
+      AND substr(loggedAt, 11, 1) = 'T'
+      AND ${buildTimeCheck('substr(loggedAt, 12, 5)')}
+    ),
+    dayKey TEXT NOT NULL CHECK (${buildDayCheck('dayKey')}),
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   ) STRICT;
@@ -51,11 +62,11 @@ const REMINDER_TABLES = `
     id TEXT PRIMARY KEY,
     label TEXT NOT NULL,
     kind TEXT NOT NULL CHECK (kind IN ('fixed', 'interval')),
-    timeOfDay TEXT CHECK (timeOfDay GLOB '${TIME_PATTERN}'),
+    timeOfDay TEXT CHECK (${buildTimeCheck('timeOfDay')}),
     weekdays INTEGER NOT NULL CHECK (weekdays BETWEEN 1 AND 127),
     intervalMin INTEGER CHECK (intervalMin BETWEEN 15 AND 240),
-    windowStart TEXT CHECK (windowStart GLOB '${TIME_PATTERN}'),
-    windowEnd TEXT CHECK (windowEnd GLOB '${TIME_PATTERN}' AND windowEnd <> windowStart),
+    windowStart TEXT CHECK (${buildTimeCheck('windowStart')}),
+    windowEnd TEXT CHECK (${buildTimeCheck('windowEnd')} AND windowEnd <> windowStart),
     advance INTEGER NOT NULL CHECK (advance IN (0, 1)),
     snoozeMin INTEGER NOT NULL CHECK (snoozeMin IN (5, 10, 15, 30)),
     enabled INTEGER NOT NULL CHECK (enabled IN (0, 1)),

@@ -72,6 +72,10 @@ async function snoozeFromNotification(
 
 /** The app may not be on screen, so the failure is shown as a notification as well as a toast. */
 async function reportFailure(runtime: Runtime, action: ButtonAction): Promise<void> {
+  // A failed press is not in the database, so its repeats are recognized here.
+  if (runtime.store.getState().lastFailedPressId === action.pressId) return;
+  runtime.store.setState({ lastFailedPressId: action.pressId });
+
   const format = selectDisplayFormat(runtime.store.getState());
   const text: NotificationText =
     action.kind === 'log'

@@ -42,12 +42,13 @@ export function syncReminders(runtime: Runtime): Promise<void> {
   });
 }
 
-/** Uses stored entries only, so a sync starts after a drink's write and not during its tap. */
 export function selectIsPausedToday(state: AppState): boolean {
-  return (
-    state.settings.pauseWhenGoalMet &&
-    isGoalMet(sumAmounts(state.storedTodayEntries), selectTodayGoal(state))
-  );
+  return state.settings.pauseWhenGoalMet && selectIsStoredTotalMet(state);
+}
+
+/** Uses stored entries only, so a sync starts after a drink's write and not during its tap. */
+function selectIsStoredTotalMet(state: AppState): boolean {
+  return isGoalMet(sumAmounts(state.storedTodayEntries), selectTodayGoal(state));
 }
 
 function selectLogAmount(state: AppState): number {
@@ -55,7 +56,7 @@ function selectLogAmount(state: AppState): number {
 }
 
 function selectSyncInputs(state: AppState): unknown[] {
-  const { quietEnabled, quietStart, quietEnd } = state.settings;
+  const { quietEnabled, quietStart, quietEnd, pauseWhenGoalMet } = state.settings;
   return [
     state.profile !== null,
     state.reminders,
@@ -63,7 +64,8 @@ function selectSyncInputs(state: AppState): unknown[] {
     quietEnabled,
     quietStart,
     quietEnd,
-    selectIsPausedToday(state),
+    pauseWhenGoalMet,
+    selectIsStoredTotalMet(state),
     selectLogAmount(state),
     selectUnit(state),
   ];

@@ -1,0 +1,49 @@
+// The statistics as loops over entries, sharing no code with the app.
+
+export const getHour = ({ loggedAt }) => Number(loggedAt.slice(11, 13));
+
+function addDays(dayKey, dayCount) {
+  return new Date(Date.parse(dayKey) + dayCount * 86_400_000).toISOString().slice(0, 10);
+}
+
+export function sumByKey(entries, getKey) {
+  const totals = {};
+  for (const entry of entries)
+    totals[getKey(entry)] = (totals[getKey(entry)] ?? 0) + entry.amountMl;
+  return totals;
+}
+
+export function sumByDay(entries) {
+  return sumByKey(entries, ({ dayKey }) => dayKey);
+}
+
+/** Converts query rows to the shape that `sumByKey` returns. */
+export function indexTotals(rows, keyName) {
+  return Object.fromEntries(rows.map((row) => [row[keyName], row.totalMl]));
+}
+
+/** `goals` ascends by `effectiveFrom`. */
+function listMetDays(entries, goals) {
+  const totals = sumByDay(entries);
+  return Object.keys(totals).filter(
+    (dayKey) => totals[dayKey] >= goals.findLast((goal) => goal.effectiveFrom <= dayKey).metFromMl,
+  );
+}
+
+export function summarizeEntries(entries, goals) {
+  return {
+    totalMl: entries.reduce((totalMl, { amountMl }) => totalMl + amountMl, 0),
+    loggedDayCount: Object.keys(sumByDay(entries)).length,
+    metDayCount: listMetDays(entries, goals).length,
+  };
+}
+
+export function countStreaks(entries, goals, today) {
+  const metDays = listMetDays(entries, goals);
+  const countEndingOn = (dayKey) =>
+    metDays.includes(dayKey) ? 1 + countEndingOn(addDays(dayKey, -1)) : 0;
+  return {
+    current: countEndingOn(today) || countEndingOn(addDays(today, -1)),
+    best: Math.max(0, ...metDays.map(countEndingOn)),
+  };
+}

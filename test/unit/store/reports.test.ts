@@ -1,0 +1,101 @@
+import { findBusiestHour, getDailyAverage } from '@/domain/statistics';
+import { readHistoryReport, readStatsReport, readStreaks } from '@/store/reports';
+import cases from '../../cases/statistics.json';
+import { buildEntry } from '../../support/records';
+import { launchApp } from './launchApp';
+
+async function openRepository(contents) {
+  return (await launchApp(contents)).runtime.repository;
+}
+
+function buildRequest(kind, today = '2027-01-21') {
+  return { kind, selectedDay: today, today, weekStart: 1 };
+}
+
+describe('the worked example', () => {
+  const today = cases.now.slice(0, 10);
+  const kindsByLabel = {
+    Day: 'day',
+    Week: 'week',
+    Month: 'month',
+    Year: 'year',
+    'All time': 'all',
+  };
+  const contents = {
+    goals: cases.goals.map((goal) => ({ ...goal, id: goal.effectiveFrom })),
+    entries: cases.entries
+      .map((line) => line.split(' '))
+      .map(([loggedAt, amountMl]) => buildEntry(Number(amountMl), loggedAt)),
+  };
+
+  test.each(Object.entries(cases.periods))('has the figures for %s', async (label, expected) => {
+    const request = buildRequest(kindsByLabel[label], today);
+
+    const { summary, hours } = await readStatsReport(await openRepository(contents), request);
+
+    expect({
+      totalMl: summary.totalMl,
+      averageMl: getDailyAverage(summary),
+      goalDays: summary.metDayCount,
+      busiestHour: findBusiestHour(hours),
+    }).toEqual(expected);
+  });
+
+  test('has the streaks', async () => {
+    const streaks = await readStreaks(await openRepository(contents), today);
+
+    expect(streaks).toEqual({ current: cases.currentStreak, best: cases.bestStreak });
+  });
+});
+
+test('All time without entries is the current month, empty', async () => {
+  expect(await readStatsReport(await openRepository(), buildRequest('all'))).toMatchObject({
+    recordedRange: { firstDay: '2027-01-21', lastDay: '2027-01-21' },
+    months: [{ monthStart: '2027-01-01', totalMl: 0, loggedDayCount: 0, metDayCount: 0 }],
+    hours: [],
+  });
+});
+
+describe('with entries last month, today and, after travel, tomorrow', () => {
+  const entries = [
+    buildEntry(2000, '2026-12-31T23:59:00.000+01:00'),
+    buildEntry(250, '2027-01-21T09:00:00.000+01:00'),
+    buildEntry(500, '2027-01-22T01:00:00.000+14:00'),
+  ];
+  let repository;
+
+  beforeEach(async () => {
+    repository = await openRepository({ entries });
+  });
+
+  test('the recorded range reaches the future day', async () => {
+    const { recordedRange } = await readHistoryReport(repository, buildRequest('day'));
+
+    expect(recordedRange).toEqual({ firstDay: '2026-12-31', lastDay: '2027-01-22' });
+  });
+
+  test('History by day lists the selected day’s entries', async () => {
+    expect((await readHistoryReport(repository, buildRequest('day'))).entries).toEqual([
+      entries[1],
+    ]);
+  });
+
+  test('History by month has a total for every day', async () => {
+    const { days } = await readHistoryReport(repository, buildRequest('month'));
+
+    const expected = [...Array(20).fill(0), 250, 500, ...Array(9).fill(0)];
+    expect(days.map(({ totalMl }) => totalMl)).toEqual(expected);
+  });
+
+  test('History by year has twelve totals', async () => {
+    const { months } = await readHistoryReport(repository, buildRequest('year'));
+
+    expect(months.map(({ totalMl }) => totalMl)).toEqual([750, ...Array(11).fill(0)]);
+  });
+
+  test('Stats summarizes the period before', async () => {
+    const { previousSummary } = await readStatsReport(repository, buildRequest('month'));
+
+    expect(previousSummary).toEqual({ totalMl: 2000, loggedDayCount: 1, metDayCount: 1 });
+  });
+});
