@@ -84,12 +84,13 @@ export function listIntervalOccurrences(
   options: IntervalOptions,
 ): Occurrence[] {
   const { quietHours, now } = options;
-  const createOnce = (kind: NotificationKind, fireAt: Date): Occurrence => ({
+  const createOnce = (kind: NotificationKind, fireAt: Date, mainId?: string): Occurrence => ({
     id: `${reminder.id}.${kind}.${fireAt.getTime()}`,
     reminder,
     kind,
     fireAt,
     weekly: null,
+    mainId,
   });
 
   const firings = listIntervalFirings(reminder, options).map((fireAt) =>
@@ -98,11 +99,8 @@ export function listIntervalOccurrences(
   if (!reminder.advance) return firings;
 
   const advances = firings
-    .map(({ id, fireAt }) => ({
-      ...createOnce('advance', subMinutes(fireAt, ADVANCE_MINUTES)),
-      mainId: id,
-    }))
-    .filter(({ fireAt }) => fireAt > now && !isQuietTime(fireAt, quietHours));
+    .map(({ id, fireAt }) => createOnce('advance', subMinutes(fireAt, ADVANCE_MINUTES), id))
+    .filter(({ fireAt }) => fireAt.getTime() > now.getTime() && !isQuietTime(fireAt, quietHours));
   return [...firings, ...advances];
 }
 
