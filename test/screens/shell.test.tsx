@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { StyleSheet } from 'react-native';
+import { Keyboard, PixelRatio, StyleSheet, View } from 'react-native';
+import { describeOnPlatform, IS_ANDROID } from '../platform/platforms';
 import { createInstallation } from '../support/installation';
 import { launchApp, openLink, renderApp } from './support/app';
 import { flushUpdates, openTab, pressButton } from './support/interactions';
@@ -15,6 +16,33 @@ test('each tab opens its screen and becomes selected', async () => {
     expect(queryHeading(name)).toBeOnTheScreen();
     expect(screen.getByLabelText(name)).toBeSelected();
   }
+});
+
+test("a tab has a role that the platform's screen reader speaks", async () => {
+  await launchApp();
+  expect(screen.getByRole(IS_ANDROID ? 'tab' : 'button', { name: 'Stats' })).toBeOnTheScreen();
+});
+
+test('a toast shows at the top while the keyboard is open', async () => {
+  const app = await launchApp();
+  await pressButton('Custom');
+  const isKeyboardVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  // The sheet's footer, which the keyboard has lifted to the middle of the window.
+  View.prototype.measureInWindow.mockImplementation((onMeasure) => onMeasure(0, 420, 390, 80));
+  app.setWritesFailing(true);
+  await pressButton('Save');
+  isKeyboardVisible.mockRestore();
+  View.prototype.measureInWindow.mockReset();
+  expect(screen.getByTestId('toastAnimatedContainer')).toHaveStyle({ top: 0 });
+});
+
+describeOnPlatform('android', () => {
+  test('text past its font scale limit has a fixed line height', async () => {
+    const getFontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
+    await launchApp();
+    getFontScale.mockRestore();
+    expect(screen.getByText('History')).toHaveProp('allowFontScaling', false);
+  });
 });
 
 test('the splash screen stays until the database has opened', async () => {
