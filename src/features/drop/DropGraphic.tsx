@@ -17,23 +17,13 @@ interface WaveShape {
   phaseOffset: number;
   /** The two waves travel in opposite directions. */
   direction: 1 | -1;
-  /** The amplitude at rest for each of `AMPLITUDE_LEVELS`. */
-  restAmplitudes: number[];
+  restAmplitude: number;
+  /** How far the wave's midline is above the water level. */
+  elevation: number;
 }
 
-const AMPLITUDE_LEVELS = [0, 0.15, 0.27, 0.47, 0.56, 0.85, 1];
-
-// The front wave is nearly flat where it crosses the percent, whose colour changes along a line.
-const FRONT_WAVE: WaveShape = {
-  phaseOffset: 2.9,
-  direction: 1,
-  restAmplitudes: [0, 3, 0.4, 0.4, 3.5, 3, 0],
-};
-const BACK_WAVE: WaveShape = {
-  phaseOffset: 5.6,
-  direction: -1,
-  restAmplitudes: [0, 5, 7, 7, 7, 5, 0],
-};
+const FRONT_WAVE: WaveShape = { phaseOffset: 2.9, direction: 1, restAmplitude: 4, elevation: 0 };
+const BACK_WAVE: WaveShape = { phaseOffset: 5.6, direction: -1, restAmplitude: 4, elevation: 3 };
 
 interface DropGraphicProps {
   motion: WaterMotion;
@@ -91,13 +81,12 @@ interface WaveProps {
 function Wave({ motion: { level, phase, turbulence }, shape, fill }: WaveProps): ReactNode {
   const animatedProps = useAnimatedProps(() => {
     // Motion fades out at both ends, so that empty is empty and full is full.
-    const edgeFade = interpolate(level.get(), [0, 0.08, 0.92, 1], [0, 1, 1, 0], 'clamp');
+    const edgeFade = interpolate(level.get(), [0, 0.15, 0.85, 1], [0, 1, 1, 0], 'clamp');
     const strength = turbulence.get() * edgeFade;
-    const restAmplitude = interpolate(level.get(), AMPLITUDE_LEVELS, shape.restAmplitudes, 'clamp');
     return {
       d: buildWavePath({
-        surfaceY: DROP_HEIGHT * (1 - level.get()),
-        amplitude: restAmplitude + 6 * strength,
+        surfaceY: DROP_HEIGHT * (1 - level.get()) - shape.elevation * edgeFade,
+        amplitude: shape.restAmplitude * edgeFade + 5 * strength,
         phase: shape.phaseOffset + shape.direction * phase.get(),
         tilt: 12 * strength * Math.sin(phase.get()),
       }),

@@ -35,6 +35,19 @@ export function getWaterLevel(fraction: number): number {
   return fraction;
 }
 
+/** The centre of the drop's circle, as a share of its height from the bottom. */
+const CENTER_LEVEL = 0.375;
+/** From this level, the water is deep enough to hold the percent. */
+const SUBMERGED_FROM_LEVEL = 0.4;
+const WATERLINE_CLEARANCE = 0.135;
+
+/** The level of the percent's centre. It avoids the waterline, which would split its digits. */
+export function getPercentLevel(waterLevel: number): number {
+  return waterLevel < SUBMERGED_FROM_LEVEL
+    ? Math.max(CENTER_LEVEL, waterLevel + WATERLINE_CLEARANCE)
+    : Math.min(CENTER_LEVEL, waterLevel - WATERLINE_CLEARANCE);
+}
+
 interface Wave {
   surfaceY: number;
   amplitude: number;

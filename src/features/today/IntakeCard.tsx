@@ -24,7 +24,7 @@ const MIN_DROP_HEIGHT = 88;
 const MAX_DROP_HEIGHT = 260;
 const DROP_SHARE_OF_WINDOW = 0.235;
 /** The height of everything else from the page title down to the Custom button. */
-const FIXED_CONTENT_HEIGHT = 378;
+const FIXED_CONTENT_HEIGHT = 392;
 /** Below this text width, the remainder and the hint each get a line. */
 const MIN_WIDTH_FOR_ONE_LINE = 375;
 /** No line in the card wraps up to this font scale, so the buttons below it never move. */
@@ -42,12 +42,14 @@ export function IntakeCard(): ReactNode {
     <Card style={styles.card}>
       <View style={styles.dropArea}>
         <ProgressDrop progress={progress} height={dropHeight} />
-        {progress.isMet && (
+      </View>
+      {progress.isMet && (
+        <View style={styles.badgeArea}>
           <View style={styles.badge}>
             <Badge text="Goal reached" icon="checkmark-circle" tone="success" />
           </View>
-        )}
-      </View>
+        </View>
+      )}
       <Text testID="today-total" variant="figure" isCentered isTabular maxFontSizeMultiplier={1.1}>
         {formatAmountValue(progress.displayTotalMl, format)}
         <Text variant="subheading" color="secondaryText" maxFontSizeMultiplier={1.1} isInline>
@@ -91,15 +93,22 @@ function useDropHeight(): number {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  card: { gap: 0, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.lg },
-  dropArea: { alignItems: 'center', marginBottom: SPACING.sm },
-  badge: {
-    position: 'absolute',
-    top: '75%',
-    padding: 2,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.card,
+  card: {
+    gap: 0,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.lg,
   },
+  dropArea: { alignItems: 'center', marginBottom: SPACING.sm },
+  // Centred on the card's top edge, where it covers nothing and moves nothing.
+  badgeArea: {
+    position: 'absolute',
+    top: -SPACING.xl,
+    height: 2 * SPACING.xl,
+    alignSelf: 'center',
+    justifyContent: 'center',
+  },
+  badge: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: palette.card },
   statusRow: { flexDirection: 'row', justifyContent: 'center', marginTop: SPACING.xs },
   statusColumn: { alignItems: 'center' },
 }));
