@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palettes';
 import { createStyleHook } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_HEIGHT = 48;
 
 type ButtonVariant = 'filled' | 'outlined' | 'plain' | 'danger';
 
@@ -37,14 +39,15 @@ export function Button({ label, variant = 'filled', icon, onPress }: ButtonProps
 
 const useStyles = createStyleHook((palette) => ({
   button: {
-    minHeight: 48,
+    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    borderRadius: RADIUS.pill,
+    // Not a full pill, whose ends would cut into a label that wraps.
+    borderRadius: MIN_HEIGHT / 2,
   },
   label: { flexShrink: 1 },
   filled: { backgroundColor: palette.accent },

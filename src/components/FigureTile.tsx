@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/metrics';
+import { TYPE_SCALE } from '@/theme/typography';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,6 +9,8 @@ import { useTextWidth } from './useTextWidth';
 
 /** Below this text width, tiles are stacked in one column. */
 const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
+/** Below this text width, two columns leave room only for a smaller value and no icon. */
+const MIN_WIDTH_FOR_FULL_SIZE = 360;
 /** A longer value is set smaller, so that it fits a tile on the narrowest phone. */
 const MAX_LARGE_VALUE_LENGTH = 7;
 
@@ -22,26 +25,31 @@ interface FigureTileProps {
 }
 
 export function FigureTile({ testID, label, icon, value, unit, note }: FigureTileProps): ReactNode {
-  const flexBasis = useTextWidth() >= MIN_WIDTH_FOR_TWO_COLUMNS ? '40%' : '100%';
-  const isLong = value !== null && value.length > MAX_LARGE_VALUE_LENGTH;
+  const textWidth = useTextWidth();
+  const hasTwoColumns = textWidth >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const isCompact = hasTwoColumns && textWidth < MIN_WIDTH_FOR_FULL_SIZE;
+  const valueVariant = isCompact ? 'heading' : 'tileFigure';
+  const isLong = hasTwoColumns && value !== null && value.length > MAX_LARGE_VALUE_LENGTH;
+  const hasUnit = value !== null && unit !== undefined;
   return (
-    <Card accessible style={[styles.tile, { flexBasis }]}>
+    <Card accessible style={[styles.tile, { flexBasis: hasTwoColumns ? '40%' : '100%' }]}>
       <View style={styles.header}>
         <Text variant="label" color="accent" style={styles.label}>
           {label}
         </Text>
-        <Icon name={icon} size={18} color="accent" />
+        {!isCompact && <Icon name={icon} size={18} color="accent" />}
       </View>
-      <Text testID={testID} variant="tileFigure">
-        <Text variant={isLong ? 'subheading' : 'tileFigure'} isInline>
-          {value ?? '—'}
+      {/* Two texts, so that a unit of two words wraps as a whole. */}
+      <View testID={testID} style={styles.figure}>
+        <Text variant={isLong ? 'subheading' : valueVariant} style={TYPE_SCALE.tileFigure.line}>
+          {hasUnit ? `${value} ` : (value ?? '—')}
         </Text>
-        {value !== null && unit !== undefined && (
-          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1.4} isInline>
-            {` ${unit}`}
+        {hasUnit && (
+          <Text variant="label" color="secondaryText" maxFontSizeMultiplier={1.4}>
+            {unit}
           </Text>
         )}
-      </Text>
+      </View>
       {note ? (
         <Text variant="finePrint" color="secondaryText">
           {note}
@@ -60,4 +68,5 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: 2, padding: 14, borderRadius: RADIUS.tile },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flex: 1 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CARD_PADDING, SPACING } from '@/theme/metrics';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CARD_PADDING, MAX_FONT_SCALE, SPACING } from '@/theme/metrics';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -8,7 +8,9 @@ import { Touchable, type TouchableProps } from './Touchable';
 import { useTextWidth } from './useTextWidth';
 
 /** Below this text width, the icon tile gives its space to the text. */
-const MIN_WIDTH_FOR_ICON = 260;
+const MIN_WIDTH_FOR_ICON = { withChevron: 260, withTrailing: 350 };
+/** Trailing controls wrap below the text rather than leave it less than this text width. */
+const MIN_CONTENT_WIDTH = 100;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -34,7 +36,9 @@ export function ListRow({
   children,
   ...pressProps
 }: ListRowProps): ReactNode {
-  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
+  const hasRoomForIcon =
+    useTextWidth() >= MIN_WIDTH_FOR_ICON[trailing ? 'withTrailing' : 'withChevron'];
+  const flexBasis = MIN_CONTENT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const content = (
     <>
       {icon && hasRoomForIcon && <IconTile name={icon} />}
@@ -49,7 +53,11 @@ export function ListRow({
       </View>
     </>
   );
-  const contentStyle = [styles.content, trailing ? styles.contentBeforeTrailing : null];
+  const contentStyle = [
+    styles.content,
+    { flexBasis },
+    trailing ? styles.contentBeforeTrailing : null,
+  ];
 
   return (
     <View style={styles.row}>
@@ -67,9 +75,9 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
     minHeight: 66,
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, PAGE_PADDING, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 import { HeaderGradient } from './HeaderGradient';
 import { useTabBarClearance } from './TabBar';
-import { ToastExclusionZone } from './toast/ToastExclusionZone';
+import { invalidateZonePositions, ToastExclusionZone } from './toast/ToastExclusionZone';
 
 interface PageProps {
   hasGradient?: boolean;
@@ -41,6 +41,8 @@ export function Page({ hasGradient, header, footer, scrollRef, children }: PageP
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        onScroll={invalidateZonePositions}
+        scrollEventThrottle={16}
         contentContainerStyle={styles.scrollContent}
       >
         {hasGradient && <HeaderGradient />}

@@ -29,9 +29,10 @@ export function useTabBarClearance(): number {
 
 export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
   const styles = useStyles();
-  const bottom = useTabBarClearance() - TAB_BAR_HEIGHT;
+  const height = useTabBarClearance();
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { height }]}>
+      <View style={styles.mask} />
       <View role="tablist" style={styles.bar}>
         {tabs.map((tab) => {
           const isSelected = tab.name === selectedName;
@@ -67,10 +68,21 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
 const useStyles = createStyleHook((palette) => ({
   container: {
     position: 'absolute',
+    bottom: 0,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
+  },
+  // Hides the strip of scrolled content that would otherwise show below the bar.
+  mask: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: palette.page,
+    boxShadow: `0 -8px 16px 8px ${palette.page}`,
   },
   bar: {
     height: TAB_BAR_HEIGHT,

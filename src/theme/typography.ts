@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { MAX_FONT_SCALE } from './metrics';
 
 export const FONT_ASSETS = { Inter_400Regular, Inter_600SemiBold };
 
@@ -18,7 +19,7 @@ function createTypeStyle(
   fontFamily: string,
   fontSize: number,
   lineHeight: number,
-  maxFontScale = 2,
+  maxFontScale = MAX_FONT_SCALE,
 ): TypeStyle {
   const letterSpacing = fontSize * (fontSize >= 24 ? -0.028 : -0.018);
   const styles = StyleSheet.create({

@@ -22,6 +22,8 @@ const MAX_BAR_WIDTH = 32;
 const MAX_BAR_RADIUS = 9;
 /** Keeps a small value visible beside an outlier. */
 const MIN_BAR_HEIGHT = 3;
+/** How far the first axis label may extend into the card's padding. */
+const MAX_LABEL_OVERHANG = 8;
 
 /** Round whole numbers from 0 up to at least `maxValue`. */
 export function listAxisTicks(maxValue: number): number[] {
@@ -45,7 +47,7 @@ interface AxisLabel {
   centerX: number;
 }
 
-/** Keeps each label that starts after the previous kept label ends. */
+/** Keeps each label that starts within the plot and after the previous kept label ends. */
 export function chooseAxisLabels(
   bars: readonly Bar[],
   slotWidth: number,
@@ -55,9 +57,11 @@ export function chooseAxisLabels(
   const minDistance = (maxLength + 1) * characterWidth;
   const labels: AxisLabel[] = [];
   bars.forEach(({ axisLabel }, index) => {
+    if (axisLabel === null) return;
     const centerX = (index + 0.5) * slotWidth;
+    const startX = centerX - (axisLabel.length * characterWidth) / 2;
     const previousX = labels.at(-1)?.centerX ?? -Infinity;
-    if (axisLabel !== null && centerX - previousX >= minDistance)
+    if (startX >= -MAX_LABEL_OVERHANG && centerX - previousX >= minDistance)
       labels.push({ text: axisLabel, centerX });
   });
   return labels;

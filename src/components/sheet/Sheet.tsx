@@ -17,7 +17,7 @@ import { useBackButton } from '../useBackButton';
 import { SHEET_CLOSE_DURATION_MS, SheetPhaseContext, useSheetActions } from './SheetHost';
 
 const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
-const CLOSE_ANIMATION = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.out(Easing.quad) };
+const CLOSE_ANIMATION = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
   title: string;
@@ -137,6 +137,7 @@ const useStyles = createStyleHook((palette) => ({
     left: 0,
     right: 0,
     bottom: 0,
+    gap: SPACING.sm,
     paddingHorizontal: PAGE_PADDING,
     paddingTop: SPACING.md,
     backgroundColor: palette.card,

@@ -1,7 +1,9 @@
 import { createContext, Fragment, type ReactNode, use, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/theme/metrics';
 
-export const SHEET_CLOSE_DURATION_MS = 200;
+/** A closing sheet absorbs touches, so a double tap on Save cannot reach what is beneath it. */
+export const SHEET_CLOSE_DURATION_MS = DOUBLE_TAP_TIMEOUT_MS;
 
 interface SheetActions {
   /** Replaces any open sheet with `element`, which renders a `Sheet`. */

@@ -7,8 +7,11 @@ import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useTextWidth } from '../useTextWidth';
 
 const MAX_FONT_SCALE = 1.4;
+/** Below this text width, the icon tile gives its space to the message. */
+const MIN_WIDTH_FOR_ICON = 340;
 
 interface ToastCardProps {
   icon: IconName;
@@ -26,9 +29,10 @@ export function ToastCard({
   onAction,
 }: ToastCardProps): ReactNode {
   const styles = useStyles();
+  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
   return (
     <View testID="toast" role={tone === 'danger' ? 'alert' : 'status'} style={styles.card}>
-      <IconTile name={icon} tone={tone} />
+      {hasRoomForIcon && <IconTile name={icon} tone={tone} />}
       <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>

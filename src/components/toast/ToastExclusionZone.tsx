@@ -2,11 +2,22 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 
-/** In activation order: the last one is on top. */
-const useActiveZones = create<{ zones: View[] }>(() => ({ zones: [] }));
+interface ZoneState {
+  /** In activation order: the last one is on top. */
+  zones: View[];
+  /** Changes whenever a zone may have moved. */
+  positionRevision: number;
+}
 
-export function useTopExclusionZone(): View | undefined {
-  return useActiveZones(({ zones }) => zones.at(-1));
+const useActiveZones = create<ZoneState>(() => ({ zones: [], positionRevision: 0 }));
+
+export function useTopExclusionZone(): { zone: View | undefined; positionRevision: number } {
+  const { zones, positionRevision } = useActiveZones();
+  return { zone: zones.at(-1), positionRevision };
+}
+
+export function invalidateZonePositions(): void {
+  useActiveZones.setState(({ positionRevision }) => ({ positionRevision: positionRevision + 1 }));
 }
 
 /** A view that toasts must not cover while it is active. */

@@ -17,7 +17,7 @@ export function ToastStack({ children }: { children: ReactNode }): ReactNode {
   const topOffset = useSafeAreaInsets().top;
   const bottomOffset = useTabBarClearance();
   const isMotionReduced = useReducedMotion();
-  const zone = useTopExclusionZone();
+  const { zone, positionRevision } = useTopExclusionZone();
   const [zoneSpan, setZoneSpan] = useState<VerticalSpan | null>(null);
   const [stackHeight, setStackHeight] = useState(SINGLE_TOAST_HEIGHT);
 
@@ -27,10 +27,10 @@ export function ToastStack({ children }: { children: ReactNode }): ReactNode {
     zone ? zoneSpan : null,
   );
 
-  // The zone may have scrolled, so it is measured again whenever the toasts change.
+  // A sheet or the keyboard moves a zone without scrolling, so new toasts measure it again too.
   useLayoutEffect(() => {
     zone?.measureInWindow((_x, top, _width, height) => setZoneSpan({ top, bottom: top + height }));
-  }, [zone, children]);
+  }, [zone, positionRevision, children]);
 
   useLayoutEffect(() => {
     Toast.show({

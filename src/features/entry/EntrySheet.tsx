@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { FormActions } from '@/components/FormActions';
+import { ErrorText } from '@/components/FormRow';
 import { Sheet } from '@/components/sheet/Sheet';
 import { useSheetActions } from '@/components/sheet/SheetHost';
 import {
@@ -57,6 +58,7 @@ export function EntrySheet({ entry, initialAmountMl, initialDay }: EntrySheetPro
   const amountResult = validateAmount(amount.field.value);
   const draftAmountMl = amountResult.isValid ? amountResult.value.amountMl : null;
   const draftLoggedAt = resolveTimeDraft(time.field.value, now);
+  const timeError = time.fieldState.error?.message;
 
   const saveEntry = handleSubmit(({ amount: { amountMl }, time: loggedAt }) =>
     submitOnce(() =>
@@ -70,7 +72,13 @@ export function EntrySheet({ entry, initialAmountMl, initialDay }: EntrySheetPro
   return (
     <Sheet
       title={entry ? 'Edit drink' : 'Add water'}
-      footer={<FormActions onSave={saveEntry} onDelete={deleteEntry} />}
+      footer={
+        <>
+          {/* Pinned, because the space below the time fields can be scrolled out of view. */}
+          {timeError !== undefined && <ErrorText message={timeError} />}
+          <FormActions onSave={saveEntry} onDelete={deleteEntry} />
+        </>
+      }
     >
       <AmountField
         testID="entry-amount"
@@ -94,7 +102,6 @@ export function EntrySheet({ entry, initialAmountMl, initialDay }: EntrySheetPro
       <EntryTimeField
         draft={time.field.value}
         loggedAt={draftLoggedAt}
-        error={time.fieldState.error?.message}
         onChange={time.field.onChange}
       />
     </Sheet>

@@ -19,16 +19,10 @@ interface EntryTimeFieldProps {
   draft: TimeDraft;
   /** What `draft` currently resolves to. */
   loggedAt: Timestamp;
-  error?: string;
   onChange: (draft: TimeDraft) => void;
 }
 
-export function EntryTimeField({
-  draft,
-  loggedAt,
-  error,
-  onChange,
-}: EntryTimeFieldProps): ReactNode {
+export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProps): ReactNode {
   const today = useAppState((state) => state.today);
   const currentDay = getDayKey(loggedAt);
   const currentTime = getClockTime(loggedAt);
@@ -40,7 +34,7 @@ export function EntryTimeField({
   }
 
   return (
-    <FormRow label="When" error={error}>
+    <FormRow label="When">
       <ChipGroup label="When">
         {RELATIVE_TIMES.map(({ text, minutesAgo }) => (
           <Chip

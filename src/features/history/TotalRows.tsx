@@ -56,10 +56,12 @@ export function TotalRows({ rows }: { rows: readonly TotalRow[] }): ReactNode {
               <Text variant="rowTitle" style={styles.title}>
                 {title}
               </Text>
-              {hasTick && <Icon name="checkmark-circle" size={18} color="accent" />}
-              <Text variant="label" color={fraction === 0 ? 'secondaryText' : 'text'} isTabular>
-                {amount}
-              </Text>
+              <View style={styles.amount}>
+                {hasTick && <Icon name="checkmark-circle" size={18} color="accent" />}
+                <Text variant="label" color={fraction === 0 ? 'secondaryText' : 'text'} isTabular>
+                  {amount}
+                </Text>
+              </View>
             </View>
             <ProgressBar fraction={fraction} color={barColor} />
           </Touchable>
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
   empty: { paddingVertical: SPACING.xxl },
   row: { gap: 6, paddingVertical: 10 },
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexGrow: 1, maxWidth: '100%' },
 });

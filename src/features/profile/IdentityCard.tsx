@@ -5,31 +5,41 @@ import { Icon } from '@/components/Icon';
 import { useSheetActions } from '@/components/sheet/SheetHost';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useTextWidth } from '@/components/useTextWidth';
 import { formatDay } from '@/domain/dateFormat';
 import { getDayKey } from '@/domain/days';
 import type { Profile } from '@/domain/model';
+import { getInitial } from '@/domain/text';
 import { RADIUS } from '@/theme/metrics';
 import { Avatar } from './Avatar';
 import { IdentitySheet } from './IdentitySheet';
 
+/** Below this text width, the name goes under the avatar so that its words stay whole. */
+const MIN_WIDTH_FOR_ROW = 260;
+
 export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
   const { openSheet } = useSheetActions();
+  const isRow = useTextWidth() >= MIN_WIDTH_FOR_ROW;
   const title = profile.name ?? 'Add your name';
+  const subtitle = `Tracking since ${formatDay(getDayKey(profile.createdAt), 'MMMM yyyy')}`;
+  const visibleTexts = [getInitial(profile.name ?? ''), title, subtitle].filter(Boolean);
   return (
     <Touchable
-      label={`Name and colour, ${title}`}
+      label={`Name and colour, ${visibleTexts.join(', ')}`}
       onPress={() => openSheet(<IdentitySheet profile={profile} />)}
       style={styles.target}
     >
-      <Card style={styles.card}>
+      <Card style={isRow && styles.row}>
         <Avatar name={profile.name ?? ''} color={profile.avatarColor} />
-        <View style={styles.text}>
-          <Text variant="subheading">{title}</Text>
-          <Text variant="caption" color="secondaryText">
-            {`Tracking since ${formatDay(getDayKey(profile.createdAt), 'MMMM yyyy')}`}
+        <View style={isRow && styles.text}>
+          <Text variant="subheading" isCentered={!isRow}>
+            {title}
+          </Text>
+          <Text variant="caption" color="secondaryText" isCentered={!isRow}>
+            {subtitle}
           </Text>
         </View>
-        <Icon name="chevron-forward" size={18} color="secondaryText" />
+        {isRow && <Icon name="chevron-forward" size={18} color="secondaryText" />}
       </Card>
     </Touchable>
   );
@@ -37,6 +47,6 @@ export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
 
 const styles = StyleSheet.create({
   target: { borderRadius: RADIUS.card },
-  card: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
 });

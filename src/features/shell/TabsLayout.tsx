@@ -5,6 +5,7 @@ import { useSheetActions } from '@/components/sheet/SheetHost';
 import { type Tab, TabBar } from '@/components/TabBar';
 import { useRuntime } from '@/store/hooks';
 import { usePalette } from '@/theme/styles';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 const TABS: readonly Tab[] = [
   { name: 'index', label: 'Today', icon: 'water-outline', selectedIcon: 'water' },
@@ -23,14 +24,17 @@ export function TabsLayout(): ReactNode {
   const backgroundColor = usePalette().page;
   useOpenTodayOnNotificationTap();
   return (
-    <Tabs
-      tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
-    >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <DoubleTapGuard />
+    </>
   );
 }
 

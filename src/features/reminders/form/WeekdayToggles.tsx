@@ -47,7 +47,13 @@ export function WeekdayToggles({ mask, onChange }: WeekdayTogglesProps): ReactNo
 
 const useStyles = createStyleHook((palette) => ({
   row: { flexDirection: 'row', maxWidth: 7 * (MIN_TOUCH_SIZE + 6), marginHorizontal: -2 },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 2 },
+  target: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.pill,
+  },
   circle: {
     aspectRatio: 1,
     alignItems: 'center',
