@@ -2,6 +2,7 @@ import { type CSSProperties, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import type { Controls, PickerProps } from '@/components/controls';
 import { usePalette } from '@/theme/styles';
+import './preview.css';
 
 const INVISIBLE_INPUT: CSSProperties = {
   position: 'absolute',

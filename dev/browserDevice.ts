@@ -1,3 +1,4 @@
+import type { DeviceLocale } from '@/domain/model';
 import type { Device } from '@/services/device';
 import { version } from '../package.json';
 import { readDeviceLocale } from '../platform/device/locale';
@@ -7,7 +8,7 @@ export function createBrowserDevice(): Device {
   const liveRegion = createLiveRegion();
   return {
     appVersion: version,
-    getLocale: readDeviceLocale,
+    getLocale: readBrowserLocale,
     playHaptic: () => undefined,
     hasStaleTimeZone: () => false,
     restartApp: async () => location.reload(),
@@ -32,6 +33,12 @@ export function createBrowserDevice(): Device {
       });
     },
   };
+}
+
+/** expo-localization reports no clock format in a browser, so it is read from `Intl`. */
+function readBrowserLocale(): DeviceLocale {
+  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+  return { ...readDeviceLocale(), uses24HourClock: !hour12 };
 }
 
 function createLiveRegion(): HTMLElement {

@@ -59,6 +59,7 @@ const useStyles = createStyleHook((palette) => ({
   },
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     borderTopWidth: 1,
     borderColor: palette.divider,
