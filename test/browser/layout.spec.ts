@@ -1,0 +1,37 @@
+import { expect, SMALL_PHONE_VIEWPORT, test } from './support/fixtures';
+import { isUncovered } from './support/geometry';
+import { tourApp } from './support/tour';
+
+/** The texts and controls that extend past the window, and the texts wider than their own box. */
+function listOverflowingElements(page) {
+  return page.locator('[dir], [role], input').evaluateAll((elements) =>
+    elements
+      .filter((element) => element.checkVisibility() && element.ariaHidden !== 'true')
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        const isTextCut =
+          element.matches('div[dir]') && element.scrollWidth > element.clientWidth + 1;
+        return left < 0 || right > document.documentElement.clientWidth || isTextCut;
+      })
+      .map((element) => element.ariaLabel ?? element.textContent),
+  );
+}
+
+test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+test('nothing overflows horizontally at a width of 320', async ({ app, page }) => {
+  await tourApp(app, async (viewName) => {
+    expect.soft(await listOverflowingElements(page), viewName).toEqual([]);
+  });
+});
+
+test('the error for a future time is visible without scrolling the Entry sheet', async ({
+  app,
+}) => {
+  await app.launch();
+  await app.openSheet('Custom');
+  await app.getField('Time').fill('23:00');
+  await app.pressButton('Save');
+
+  await expect.poll(() => isUncovered(app.dialog.getByRole('alert'))).toBe(true);
+});

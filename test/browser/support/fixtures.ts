@@ -1,0 +1,40 @@
+import { test as base, expect } from '@playwright/test';
+import { startPreviewServer } from '../../../scripts/previewServer';
+import { DEFAULT_NOW } from '../../support/clock';
+import { AppPage } from './AppPage';
+
+export { expect };
+
+export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+
+export const test = base.extend({
+  previewServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+    async ({}, provide) => {
+      const server = await startPreviewServer();
+      await provide(server);
+      server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ previewServer }, provide) => provide(previewServer.url),
+
+  consoleGuard: [
+    async ({ context }, provide) => {
+      const problems = [];
+      context.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) problems.push(message.text());
+      });
+      context.on('weberror', (webError) => problems.push(webError.error().stack));
+      await provide();
+      expect(problems, 'console errors, warnings and page errors').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  app: async ({ page }, provide) => {
+    await page.clock.install({ time: DEFAULT_NOW });
+    await provide(new AppPage(page));
+  },
+});
