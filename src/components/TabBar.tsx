@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_HEIGHT = 62;
+/** React Native maps `tab` to no iOS trait, so VoiceOver would read it as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface Tab {
   name: string;
@@ -40,7 +42,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
           return (
             <Touchable
               key={tab.name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               label={tab.label}
               accessibilityShowsLargeContentViewer

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode, Ref } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
+import { Text as NativeText, PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { ColorName } from '@/theme/palettes';
 import { usePalette } from '@/theme/styles';
 import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
@@ -26,20 +26,33 @@ export function Text({
 }: TextProps): ReactNode {
   const palette = usePalette();
   const typeStyle = TYPE_SCALE[variant];
-  return (
-    <NativeText
-      maxFontSizeMultiplier={typeStyle.maxFontScale}
-      {...props}
-      style={[
-        typeStyle.font,
-        !isInline && typeStyle.line,
-        { color: palette[color] },
-        isCentered && styles.centered,
-        isTabular && styles.tabular,
-        style,
-      ]}
-    />
-  );
+  const maxFontScale = props.maxFontSizeMultiplier ?? typeStyle.maxFontScale;
+  const textStyle = [
+    typeStyle.font,
+    !isInline && typeStyle.line,
+    { color: palette[color] },
+    isCentered && styles.centered,
+    isTabular && styles.tabular,
+    style,
+  ];
+
+  // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
+  const exceedsLimit = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
+  if (exceedsLimit && props.allowFontScaling !== false) {
+    const scaledStyle = scaleTextStyle(StyleSheet.flatten(textStyle), maxFontScale);
+    return <NativeText {...props} allowFontScaling={false} style={scaledStyle} />;
+  }
+  return <NativeText {...props} maxFontSizeMultiplier={maxFontScale} style={textStyle} />;
+}
+
+function scaleTextStyle(style: TextStyle, scale: number): TextStyle {
+  const { fontSize, lineHeight, letterSpacing } = style;
+  return {
+    ...style,
+    fontSize: fontSize && fontSize * scale,
+    lineHeight: lineHeight && lineHeight * scale,
+    letterSpacing: letterSpacing && letterSpacing * scale,
+  };
 }
 
 const styles = StyleSheet.create({

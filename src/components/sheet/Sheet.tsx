@@ -79,7 +79,7 @@ export function Sheet({ title, footer, children }: SheetProps): ReactNode {
           </BottomSheetScrollView>
           <ToastExclusionZone
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}
           >
             {footer}
           </ToastExclusionZone>

@@ -1,5 +1,5 @@
 import { type ReactNode, useLayoutEffect, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -21,9 +21,12 @@ export function ToastStack({ children }: { children: ReactNode }): ReactNode {
   const [zoneSpan, setZoneSpan] = useState<VerticalSpan | null>(null);
   const [stackHeight, setStackHeight] = useState(SINGLE_TOAST_HEIGHT);
 
+  // The keyboard fills the space below a form's footer, and the toast library does not avoid it.
+  const areaBottom =
+    Keyboard.isVisible() && zoneSpan ? zoneSpan.bottom : windowHeight - bottomOffset;
   const { position, maxHeight } = chooseToastPlacement(
     stackHeight,
-    { top: topOffset, bottom: windowHeight - bottomOffset },
+    { top: topOffset, bottom: areaBottom },
     zone ? zoneSpan : null,
   );
 

@@ -29,7 +29,7 @@ export function NextReminderCard(): ReactNode {
       <Text variant="figure">
         {next ? formatClockTime(toClockTime(next.fireAt), format) : '—'}
         {next && (
-          <Text variant="rowTitle" color="secondaryText" isInline>
+          <Text variant="rowTitle" color="secondaryText" maxFontSizeMultiplier={1.2} isInline>
             {` ${describeUpcomingDay(next.fireAt, today)}`}
           </Text>
         )}

@@ -1,5 +1,5 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { ICON_FONT_ASSETS } from '@/components/Icon';
@@ -34,15 +34,22 @@ export function RootLayout(): ReactNode {
 function RootStack(): ReactNode {
   const hasProfile = useAppState((state) => state.profile !== null);
   const backgroundColor = usePalette().page;
+  // iOS shows the theme's background around pages during a transition.
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: backgroundColor },
+  };
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>
-      <Stack.Protected guard={hasProfile}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="reminder" />
-      </Stack.Protected>
-      <Stack.Protected guard={!hasProfile}>
-        <Stack.Screen name="(onboarding)/welcome" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="reminder" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="(onboarding)/welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 }
