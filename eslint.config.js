@@ -27,6 +27,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-imports': ['error', { paths: packageIndexImports }],
     },

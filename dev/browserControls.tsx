@@ -65,4 +65,11 @@ export const BROWSER_CONTROLS: Controls = {
     element.style.outline = 'none';
     element.focus({ preventScroll: true });
   },
+  interceptBackButton(onBack) {
+    const handleKey = ({ key }: KeyboardEvent): void => {
+      if (key === 'Escape') onBack();
+    };
+    addEventListener('keyup', handleKey);
+    return () => removeEventListener('keyup', handleKey);
+  },
 };

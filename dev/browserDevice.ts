@@ -1,7 +1,6 @@
-import type { DeviceLocale } from '@/domain/model';
 import type { Device } from '@/services/device';
 import { version } from '../package.json';
-import { readDeviceLocale } from '../platform/device/locale';
+import { readBrowserLocale } from './browserLocale';
 import { usePreviewState } from './previewState';
 
 export function createBrowserDevice(): Device {
@@ -10,7 +9,7 @@ export function createBrowserDevice(): Device {
     appVersion: version,
     getLocale: readBrowserLocale,
     playHaptic: () => undefined,
-    hasStaleTimeZone: () => false,
+    getChangedTimeZone: () => null,
     restartApp: async () => location.reload(),
     openSystemSettings: async () => usePreviewState.setState({ isSystemSettingsOpen: true }),
 
@@ -33,12 +32,6 @@ export function createBrowserDevice(): Device {
       });
     },
   };
-}
-
-/** expo-localization reports no clock format in a browser, so it is read from `Intl`. */
-function readBrowserLocale(): DeviceLocale {
-  const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
-  return { ...readDeviceLocale(), uses24HourClock: !hour12 };
 }
 
 function createLiveRegion(): HTMLElement {

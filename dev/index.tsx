@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { createApp } from '@/features/shell/createApp';
 import { createRepository } from '../platform/database/repository';
@@ -9,9 +9,6 @@ import { createBrowserDevice } from './browserDevice';
 import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
-
-// Detaches hidden tabs, which is the default on phones.
-enableScreens();
 
 const database = createBrowserDatabase();
 const scheduler = createBrowserScheduler();
@@ -28,11 +25,16 @@ database.open().then(
   () => undefined,
 );
 
-registerRootComponent(function Preview(): ReactNode {
+function Preview(): ReactNode {
   return (
     <>
       <App />
       <PreviewOverlay handles={handles} scheduler={scheduler} />
     </>
   );
-});
+}
+
+// Detaches hidden tabs, which is the default on phones.
+enableScreens();
+// A transition yields while it renders, so SQLite's worker can make progress meanwhile.
+startTransition(() => registerRootComponent(Preview));

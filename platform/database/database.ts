@@ -46,6 +46,8 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   function getConnection(): SqlConnection {
+    // A write could spread the damage, so nothing runs until the file has been opened again.
+    if (isDamaged) throw new RepositoryOpenError('damaged');
     if (!activeConnection) throw new Error('The database is not open');
     return activeConnection;
   }

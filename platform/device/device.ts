@@ -36,7 +36,10 @@ export function createDevice(): Device {
       });
     },
 
-    hasStaleTimeZone: () => readTimeZone() !== launchTimeZone,
+    getChangedTimeZone() {
+      const timeZone = readTimeZone();
+      return timeZone === launchTimeZone ? null : timeZone;
+    },
 
     async restartApp() {
       // In the background, Android may have no activity to reload or may be running a task.

@@ -24,6 +24,8 @@ export interface Controls {
   SheetTextInput: ComponentType<TextInputProps>;
   /** Points the screen reader at `element`. */
   moveAccessibilityFocus: (element: HostInstance) => void;
+  /** Calls `onBack` in place of the default action, until the returned function is called. */
+  interceptBackButton: (onBack: () => void) => () => void;
 }
 
 export const ControlsContext = createContext<Controls | null>(null);

@@ -1,14 +1,11 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useControls } from './controls';
 
-/** Replaces the default action of Android's back button while `onBack` is not `null`. */
+/** Replaces the default action of the system's back button while `onBack` is not `null`. */
 export function useBackButton(onBack: (() => void) | null): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android' || !onBack) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  const { interceptBackButton } = useControls();
+  useEffect(
+    () => (onBack ? interceptBackButton(onBack) : undefined),
+    [interceptBackButton, onBack],
+  );
 }

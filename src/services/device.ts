@@ -15,7 +15,7 @@ export interface Device {
   openSystemSettings(page: SettingsPage): Promise<void>;
   /** Calls `listener` each time the app returns to the foreground. */
   onResume(listener: () => void): void;
-  /** Whether `Date` still uses a time zone that the device has left. */
-  hasStaleTimeZone(): boolean;
+  /** The device's IANA zone if `Date` still uses one that the device has left, otherwise `null`. */
+  getChangedTimeZone(): string | null;
   restartApp(): Promise<void>;
 }

@@ -33,13 +33,14 @@ async function handleResume(runtime: Runtime): Promise<void> {
 
 async function syncWithClock(runtime: Runtime): Promise<void> {
   const { device, repository, store } = runtime;
-  if (device.hasStaleTimeZone()) {
+  if (device.getChangedTimeZone() !== null) {
     await repository.waitUntilIdle();
     // If the restart fails, the app continues in the old zone and the next check tries again.
     await device.restartApp().catch(() => undefined);
   }
-  if (store.getState().loadStatus === 'ready' && hasDayChanged(runtime))
+  if (store.getState().loadStatus === 'ready' && hasDayChanged(runtime)) {
     await refreshToday(runtime);
+  }
 }
 
 function scheduleClockCheck(runtime: Runtime): void {

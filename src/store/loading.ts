@@ -1,18 +1,30 @@
+import { toDayKey } from '@/domain/days';
 import { RepositoryOpenError } from '@/services/repository';
 import type { Runtime } from './runtime';
-import { loadToday } from './today';
+import { readAmountUsage, refreshToday } from './today';
 
 /** Sets `loadStatus` to the outcome. After a failure it may be called again. */
 export async function loadStoredData(runtime: Runtime): Promise<void> {
   const { repository, store } = runtime;
   try {
     await repository.open();
-    const [preferences, reminders] = await Promise.all([
+    const today = toDayKey(new Date());
+    const [preferences, reminders, storedTodayEntries, amountUsage] = await Promise.all([
       repository.preferences.get(),
       repository.reminders.list(),
-      loadToday(runtime),
+      repository.entries.listByDay(today),
+      readAmountUsage(repository, today),
     ]);
-    store.setState({ ...preferences, reminders, loadStatus: 'ready' });
+    store.setState({
+      ...preferences,
+      reminders,
+      today,
+      storedTodayEntries,
+      amountUsage,
+      loadStatus: 'ready',
+    });
+    // Counting the streak takes longer as it grows, so launch does not wait for it.
+    void refreshToday(runtime);
   } catch (error) {
     const failure = error instanceof RepositoryOpenError ? error.failure : 'unavailable';
     store.setState({ loadStatus: failure });

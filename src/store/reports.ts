@@ -100,15 +100,8 @@ export async function readStatsReport(
   return { ...request, ...summaries, range, recordedRange, days, months, hours, weekdays };
 }
 
-export async function readStreaks(
-  { statistics }: Repository,
-  today: DayKey,
-): Promise<{ current: number; best: number }> {
-  const throughToday = await statistics.countStreakEndingOn(today);
-  return {
-    current: throughToday || (await statistics.countStreakEndingOn(shiftDay(today, -1))),
-    best: await statistics.countBestStreak(),
-  };
+export function readBestStreak({ statistics }: Repository): Promise<number> {
+  return statistics.countBestStreak();
 }
 
 async function readAllDays(statistics: StatisticsRepository, range: DayRange): Promise<DayTotal[]> {

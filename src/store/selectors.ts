@@ -42,7 +42,8 @@ export function selectIsTodayMet(state: AppState): boolean {
   return isGoalMet(selectTodayTotal(state), selectTodayGoal(state));
 }
 
-export function selectCurrentStreak(state: AppState): number {
+export function selectCurrentStreak(state: AppState): number | null {
+  if (state.streakBeforeToday === null) return null;
   return state.streakBeforeToday + (selectIsTodayMet(state) ? 1 : 0);
 }
 

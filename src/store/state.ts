@@ -24,8 +24,8 @@ export interface AppState extends Preferences {
   pendingEntryChanges: EntryChange[];
   /** Increments when stored entries or goals change, which invalidates query results. */
   historyRevision: number;
-  /** The number of consecutive goal-met days that end yesterday. */
-  streakBeforeToday: number;
+  /** The number of consecutive goal-met days that end yesterday. `null` until it is read. */
+  streakBeforeToday: number | null;
   amountUsage: AmountUsage[];
   notices: Notice[];
   reminders: Reminder[];
@@ -53,7 +53,7 @@ export function createInitialState(locale: DeviceLocale, today: DayKey): AppStat
     storedTodayEntries: [],
     pendingEntryChanges: [],
     historyRevision: 0,
-    streakBeforeToday: 0,
+    streakBeforeToday: null,
     amountUsage: [],
     notices: [],
     reminders: [],

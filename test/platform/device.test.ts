@@ -68,14 +68,14 @@ describe('getLocale', () => {
 });
 
 describe('time zone', () => {
-  test('is stale after the device changes zone', () => {
+  test('is reported after the device changes zone', () => {
     setCalendar({ timeZone: 'Asia/Tokyo' });
-    expect(device.hasStaleTimeZone()).toBe(true);
+    expect(device.getChangedTimeZone()).toBe('Asia/Tokyo');
   });
 
-  test('is not stale after a restart, even if Date still uses the old zone', () => {
+  test('is not reported after a restart, even if Date still uses the old zone', () => {
     setCalendar({ timeZone: 'Asia/Tokyo' });
-    expect(createDevice().hasStaleTimeZone()).toBe(false);
+    expect(createDevice().getChangedTimeZone()).toBeNull();
   });
 
   test('restartApp reloads in the foreground', async () => {

@@ -52,13 +52,13 @@ async function loadEntryPoint() {
 
 test('the registered component shows the stored drinks', async () => {
   // The renderer must share the app's copy of React. Loading it resets the fake clock.
-  const { act, render } = jest.requireActual('@testing-library/react-native');
+  const { act, renderAsync } = jest.requireActual('@testing-library/react-native');
   setNow(DEFAULT_NOW);
   const App = await loadEntryPoint();
-  const view = render(<App />);
+  const view = await renderAsync(<App />);
   await act(flushPromises);
   expect(view.getByText('1700 ml remaining')).toBeTruthy();
-  view.unmount();
+  await view.unmountAsync();
 });
 
 describeOnPlatform('android', () => {

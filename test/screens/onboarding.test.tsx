@@ -112,7 +112,7 @@ describe('when the last write fails', () => {
 test('the next launch opens Today', async () => {
   const app = await launchAtNotificationStep();
   await pressButton('Skip');
-  screen.unmount();
+  await screen.unmountAsync();
   await renderApp(app.createServices());
   expect(queryHeading('Today')).toBeOnTheScreen();
 });

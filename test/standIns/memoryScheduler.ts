@@ -125,8 +125,9 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
     getPermission: async () => system.getState().permission,
 
     async requestPermission() {
-      if (system.getState().permission === 'undetermined')
+      if (system.getState().permission === 'undetermined') {
         system.setState({ permission: 'granted' });
+      }
       return system.getState().permission;
     },
 

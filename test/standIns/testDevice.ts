@@ -16,7 +16,7 @@ export function createTestDevice(locale = BRITISH_LOCALE) {
     announceMessage: jest.fn(),
     applyAppearance: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
-    hasStaleTimeZone: jest.fn(() => false),
+    getChangedTimeZone: jest.fn(() => null),
     restartApp: jest.fn(async () => {}),
     onResume(listener) {
       resumeListener = listener;

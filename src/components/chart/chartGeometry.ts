@@ -61,8 +61,9 @@ export function chooseAxisLabels(
     const centerX = (index + 0.5) * slotWidth;
     const startX = centerX - (axisLabel.length * characterWidth) / 2;
     const previousX = labels.at(-1)?.centerX ?? -Infinity;
-    if (startX >= -MAX_LABEL_OVERHANG && centerX - previousX >= minDistance)
+    if (startX >= -MAX_LABEL_OVERHANG && centerX - previousX >= minDistance) {
       labels.push({ text: axisLabel, centerX });
+    }
   });
   return labels;
 }

@@ -114,7 +114,8 @@ function createInitialTime(
   now: Date,
 ): TimeDraft {
   if (entry) return { kind: 'stored', loggedAt: entry.loggedAt };
-  if (dayKey && dayKey !== toDayKey(now))
+  if (dayKey && dayKey !== toDayKey(now)) {
     return { kind: 'picked', dayKey, clockTime: toClockTime(now) };
+  }
   return { kind: 'relative', minutesAgo: 0 };
 }

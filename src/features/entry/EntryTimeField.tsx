@@ -29,8 +29,9 @@ export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProp
 
   function pickDateTime(dayKey: DayKey, clockTime: ClockTime): void {
     // Confirming an unchanged picker keeps the stored seconds and offset.
-    if (dayKey !== currentDay || clockTime !== currentTime)
+    if (dayKey !== currentDay || clockTime !== currentTime) {
       onChange({ kind: 'picked', dayKey, clockTime });
+    }
   }
 
   return (

@@ -36,8 +36,9 @@ export function NotificationStep({ form, position }: StepProps): ReactNode {
       sentence="Brimful uses notifications only for the reminders that you set."
       actions={
         <>
-          <Button label="Allow notifications" onPress={() => finishSetup(true)} />
+          {/* On top, so that a double tap on Continue cannot land on it. */}
           <Button label="Skip" variant="plain" onPress={() => finishSetup(false)} />
+          <Button label="Allow notifications" onPress={() => finishSetup(true)} />
         </>
       }
     >

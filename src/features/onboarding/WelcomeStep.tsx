@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/theme/metrics';
-import { DropGraphic } from '../drop/DropGraphic';
+import { AnimatedDropGraphic } from '../drop/AnimatedDropGraphic';
 import { useWaterMotion } from '../drop/useWaterMotion';
 import type { StepProps } from './StepPage';
 
@@ -19,7 +19,7 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
     <Page hasGradient footer={<Button label="Get started" onPress={onNext} />}>
       <View style={styles.content}>
         <View style={styles.brand}>
-          <DropGraphic motion={motion} height={dropHeight} />
+          <AnimatedDropGraphic motion={motion} height={dropHeight} />
           <Text role="heading" variant="title" style={styles.name}>
             Brimful
           </Text>

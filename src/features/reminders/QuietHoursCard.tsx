@@ -17,8 +17,9 @@ export function QuietHoursCard(): ReactNode {
   function saveRange(range: TimeRange): void {
     const result = validateTimeRange(range);
     setError(result.isValid ? null : result.message);
-    if (result.isValid)
+    if (result.isValid) {
       void updateSettings(runtime, { quietStart: range.start, quietEnd: range.end });
+    }
   }
 
   return (

@@ -1,19 +1,15 @@
-import { useFonts } from 'expo-font';
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { ICON_FONT_ASSETS } from '@/components/Icon';
 import { SheetHost } from '@/components/sheet/SheetHost';
 import { useAppState } from '@/store/hooks';
 import { usePalette } from '@/theme/styles';
-import { FONT_ASSETS } from '@/theme/typography';
 import { LoadFailureScreen } from './LoadFailureScreen';
 import { Notices } from './Notices';
 
 export function RootLayout(): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const loadStatus = useAppState((state) => state.loadStatus);
-  const isLoading = loadStatus === 'loading' || !(areFontsLoaded || fontError);
+  const isLoading = loadStatus === 'loading';
 
   useEffect(() => {
     if (!isLoading) hideSplashScreen();

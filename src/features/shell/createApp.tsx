@@ -1,24 +1,29 @@
-import { ExpoRoot } from 'expo-router';
+// Installs the loader behind `import()`. Inline requires would otherwise evaluate it too late.
+import 'expo';
+import { loadAsync as loadFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, lazy, type ReactNode } from 'react';
 import type { Controls } from '@/components/controls';
+import { ICON_FONT_ASSETS } from '@/components/Icon';
 import type { Services } from '@/services/services';
 import { startRuntime } from '@/store/lifecycle';
 import { createRuntime } from '@/store/runtime';
-import { AppProviders } from './AppProviders';
-import { ROUTES } from './routes';
+import { FONT_ASSETS } from '@/theme/typography';
 
-/** Starts the runtime at once, so the database opens while React mounts, or without React. */
+/** The screens, the database and the fonts load concurrently. The runtime works without React. */
 export function createApp(services: Services, controls: Controls): ComponentType {
+  void preventAutoHideAsync();
+  const rootModule = import('./AppRoot');
   const runtime = createRuntime(services);
   void startRuntime(runtime);
-  void preventAutoHideAsync();
+  // Text falls back to the system font if a font file cannot be read.
+  const fontsLoaded = loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS }).catch(() => undefined);
 
+  const AppRoot = lazy(async () => {
+    await fontsLoaded;
+    return { default: (await rootModule).AppRoot };
+  });
   return function App(): ReactNode {
-    return (
-      <AppProviders runtime={runtime} controls={controls}>
-        <ExpoRoot context={ROUTES} />
-      </AppProviders>
-    );
+    return <AppRoot runtime={runtime} controls={controls} />;
   };
 }

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { BarChart } from '@/components/chart/BarChart';
 import { GroupHeading } from '@/components/GroupHeading';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { UNIT_LABELS } from '@/domain/amounts';
 import { useDisplayFormat } from '@/store/hooks';
 import type { StatsReport } from '@/store/reports';
@@ -15,6 +16,8 @@ export const DrinkingPatterns = memo(function DrinkingPatterns({
   report: StatsReport;
 }): ReactNode {
   const format = useDisplayFormat();
+  // These charts start below the fold, so the figures do not wait for them.
+  if (useIsFirstFrame()) return null;
   // A day's main chart is already by hour, and it has one weekday.
   if (report.kind === 'day' || report.summary.totalMl === 0) return null;
 

@@ -10,16 +10,18 @@ import {
 import { formatHour } from '@/domain/dateFormat';
 import { findBusiestHour, getDailyAverage } from '@/domain/statistics';
 import { formatCount, pluralizeNoun } from '@/domain/text';
-import { useDisplayFormat } from '@/store/hooks';
-import { readStreaks, type StatsReport } from '@/store/reports';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
+import { readBestStreak, type StatsReport } from '@/store/reports';
+import { selectCurrentStreak } from '@/store/selectors';
 import { useDayProgress } from '../reports/useDayProgress';
 import { useReport } from '../reports/useReport';
 
 export const StatCards = memo(function StatCards({ report }: { report: StatsReport }): ReactNode {
   const format = useDisplayFormat();
   const getProgress = useDayProgress();
-  // Read apart from the period, because streaks cover all history and paging must not repeat that.
-  const streaks = useReport(readStreaks, report.today).report;
+  const currentStreak = useAppState(selectCurrentStreak);
+  // Read apart from the period, because it covers all history and paging must not repeat that.
+  const bestStreak = useReport(readBestStreak, null).report;
 
   const { kind, selectedDay, summary, hours } = report;
   const totalMl =
@@ -64,20 +66,20 @@ export const StatCards = memo(function StatCards({ report }: { report: StatsRepo
         testID="stat-current-streak"
         label="Current streak"
         icon="flame-outline"
-        {...formatDayCount(streaks?.current)}
+        {...formatDayCount(currentStreak)}
       />
       <FigureTile
         testID="stat-best-streak"
         label="Best streak"
         icon="trophy-outline"
-        {...formatDayCount(streaks?.best)}
+        {...formatDayCount(bestStreak)}
       />
     </FigureGrid>
   );
 });
 
-function formatDayCount(dayCount: number | undefined): { value: string | null; unit?: string } {
-  if (dayCount === undefined) return { value: null };
+function formatDayCount(dayCount: number | null): { value: string | null; unit?: string } {
+  if (dayCount === null) return { value: null };
   return { value: String(dayCount), unit: pluralizeNoun('day', dayCount) };
 }
 

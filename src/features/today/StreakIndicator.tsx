@@ -11,6 +11,8 @@ import { createStyleHook } from '@/theme/styles';
 export function StreakIndicator(): ReactNode {
   const styles = useStyles();
   const dayCount = useAppState(selectCurrentStreak);
+  if (dayCount === null) return null;
+
   const text = formatCount(dayCount, 'day');
   const color = dayCount > 0 ? 'accent' : 'secondaryText';
   return (

@@ -4,6 +4,7 @@ import { createEntry } from '@/domain/entries';
 import { describeUpcomingTime } from '@/domain/reminders/descriptions';
 import { getQuietHours } from '@/domain/reminders/quietHours';
 import { createSnooze } from '@/domain/reminders/snoozes';
+import { toTimestampInZone } from '@/domain/timeZones';
 import type { NotificationAction, NotificationText } from '@/services/reminderScheduler';
 import { confirmLoggedDrink } from '../entries';
 import { applyStoredChange } from '../entryChanges';
@@ -38,8 +39,9 @@ export async function handleNotificationAction(
 async function ensureLoaded(runtime: Runtime): Promise<void> {
   if (runtime.store.getState().loadStatus !== 'ready') await loadStoredData(runtime);
   const { loadStatus } = runtime.store.getState();
-  if (loadStatus !== 'ready')
+  if (loadStatus !== 'ready') {
     throw new Error(`Stored data is not loaded: loadStatus=${loadStatus}`);
+  }
 }
 
 async function logFromNotification(
@@ -47,7 +49,10 @@ async function logFromNotification(
   { pressId, amountMl }: Extract<ButtonAction, { kind: 'log' }>,
   pressedAt: Date,
 ): Promise<void> {
-  const entry = createEntry({ amountMl, loggedAt: toTimestamp(pressedAt) }, pressedAt);
+  // A press can arrive in the background, where the app cannot restart to pick up a new zone.
+  const timeZone = runtime.device.getChangedTimeZone();
+  const loggedAt = timeZone ? toTimestampInZone(pressedAt, timeZone) : toTimestamp(pressedAt);
+  const entry = createEntry({ amountMl, loggedAt }, pressedAt);
   const isNewPress = await runtime.repository.reminders.recordPress(pressId, { entry });
   if (!isNewPress) return;
   applyStoredChange(runtime, { kind: 'put', entry });

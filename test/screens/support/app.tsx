@@ -1,5 +1,5 @@
 import './moduleMocks';
-import { act, render } from '@testing-library/react-native';
+import { act, renderAsync } from '@testing-library/react-native';
 import { addEventListener as addLinkListener, getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { createApp } from '@/features/shell/createApp';
@@ -19,7 +19,7 @@ export async function renderApp(services, path = '/') {
   getLinkingURL.mockReturnValue(createUrl(path));
   Linking.getInitialURL.mockResolvedValue(createUrl(path));
   const App = createApp(services, PHONE_CONTROLS);
-  render(<App />);
+  await renderAsync(<App />);
   await flushUpdates();
 }
 

@@ -1,5 +1,5 @@
-import { readHistoryReport, readStatsReport, readStreaks } from '@/store/reports';
-import { loadToday } from '@/store/today';
+import { loadStoredData } from '@/store/loading';
+import { readBestStreak, readHistoryReport, readStatsReport } from '@/store/reports';
 import { launchApp } from '../store/launchApp';
 
 const TODAY = '2027-01-21';
@@ -25,7 +25,8 @@ async function explainStatements(runAction) {
 }
 
 test.each([
-  ['streaks', ({ repository }) => readStreaks(repository, TODAY)],
+  ['the current streak', ({ repository }) => repository.statistics.countStreakEndingOn(TODAY)],
+  ['the best streak', ({ repository }) => readBestStreak(repository)],
   ['Stats by month', createReportReader(readStatsReport, 'month')],
   ['Stats by year', createReportReader(readStatsReport, 'year')],
   ['Stats for all time', createReportReader(readStatsReport, 'all')],
@@ -38,7 +39,7 @@ test.each([
 });
 
 test.each([
-  ['Today', loadToday],
+  ['launch', loadStoredData],
   ['Stats by day', createReportReader(readStatsReport, 'day')],
   ['Stats by week', createReportReader(readStatsReport, 'week')],
   ['History by day', createReportReader(readHistoryReport, 'day')],

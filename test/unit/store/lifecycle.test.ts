@@ -95,7 +95,7 @@ describe('the restart for a stale time zone', () => {
 
   beforeEach(() => {
     entryCountAtRestart = null;
-    app.device.hasStaleTimeZone.mockReturnValue(true);
+    app.device.getChangedTimeZone.mockReturnValue('Asia/Tokyo');
     app.device.restartApp.mockImplementation(async () => {
       entryCountAtRestart = readTables(app.file).WaterEntry.length;
     });

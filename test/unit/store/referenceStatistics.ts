@@ -8,8 +8,9 @@ function addDays(dayKey, dayCount) {
 
 export function sumByKey(entries, getKey) {
   const totals = {};
-  for (const entry of entries)
+  for (const entry of entries) {
     totals[getKey(entry)] = (totals[getKey(entry)] ?? 0) + entry.amountMl;
+  }
   return totals;
 }
 

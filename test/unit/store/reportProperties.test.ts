@@ -1,8 +1,10 @@
 import * as fc from 'fast-check';
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { readStatsReport, readStreaks } from '@/store/reports';
-import { setTimeZone } from '../../support/clock';
+import { readBestStreak, readStatsReport } from '@/store/reports';
+import { selectCurrentStreak } from '@/store/selectors';
+import { setNow, setTimeZone } from '../../support/clock';
 import { createInstallation } from '../../support/installation';
+import { launchRuntime } from '../../support/launchRuntime';
 import { buildEntry } from '../../support/records';
 import { CLOCK_CHANGES } from '../clockChanges';
 import {
@@ -81,6 +83,7 @@ function assertForAllHistories(checkHistory) {
       const history = await writeHistory(repository, goals, writes, toDate);
       await checkHistory(repository, {
         ...history,
+        installation,
         weekStart,
         today: toDayKey(toDate(todayOffset)),
       });
@@ -122,6 +125,12 @@ test('the report of each period equals a loop over its entries', () =>
   }));
 
 test('the streaks equal a loop over all entries', () =>
-  assertForAllHistories(async (repository, { entries, goals, today }) => {
-    expect(await readStreaks(repository, today)).toEqual(countStreaks(entries, goals, today));
+  assertForAllHistories(async (repository, { installation, entries, goals, today }) => {
+    setNow(`${today}T12:00`);
+    const { store } = await launchRuntime(installation);
+
+    expect({
+      current: selectCurrentStreak(store.getState()),
+      best: await readBestStreak(repository),
+    }).toEqual(countStreaks(entries, goals, today));
   }));

@@ -1,6 +1,8 @@
 import { findBusiestHour, getDailyAverage } from '@/domain/statistics';
-import { readHistoryReport, readStatsReport, readStreaks } from '@/store/reports';
+import { readBestStreak, readHistoryReport, readStatsReport } from '@/store/reports';
+import { selectCurrentStreak } from '@/store/selectors';
 import cases from '../../cases/statistics.json';
+import { setNow } from '../../support/clock';
 import { buildEntry } from '../../support/records';
 import { launchApp } from './launchApp';
 
@@ -41,10 +43,15 @@ describe('the worked example', () => {
     }).toEqual(expected);
   });
 
-  test('has the streaks', async () => {
-    const streaks = await readStreaks(await openRepository(contents), today);
+  test('has the current streak', async () => {
+    setNow(cases.now);
+    const { runtime } = await launchApp(contents);
 
-    expect(streaks).toEqual({ current: cases.currentStreak, best: cases.bestStreak });
+    expect(selectCurrentStreak(runtime.store.getState())).toBe(cases.currentStreak);
+  });
+
+  test('has the best streak', async () => {
+    expect(await readBestStreak(await openRepository(contents))).toBe(cases.bestStreak);
   });
 });
 

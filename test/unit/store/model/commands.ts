@@ -70,8 +70,9 @@ export const COMMANDS = {
   undoLog({ app, model, canRun }) {
     const [notice] = app.listNotices('logged');
     if (!notice) return;
-    if (canRun('DELETE'))
+    if (canRun('DELETE')) {
       notice.entries.forEach(({ createdAt }) => model.entries.delete(createdAt));
+    }
     return undoNotice(app.runtime, notice);
   },
 

@@ -23,6 +23,16 @@ test('Log stores the first quick amount at the time of the press', async () => {
   expect(app.getTodayTotal()).toBe(150);
 });
 
+test('Log uses the new time zone before the app has restarted in it', async () => {
+  app.device.getChangedTimeZone.mockReturnValue('Pacific/Auckland');
+
+  await reportPress('log');
+
+  expect(await app.readEntries()).toMatchObject([
+    { loggedAt: '2027-01-22T03:10:00.000+13:00', dayKey: '2027-01-22' },
+  ]);
+});
+
 test('Log stores the amount on the button after the quick amounts have changed', async () => {
   await setQuickAmounts(app.runtime, [500]);
 

@@ -7,19 +7,20 @@ import Animated, {
   useDerivedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { Text } from '@/components/Text';
+import type { DayProgress } from '@/domain/progress';
 import { getPercentLevel, getWaterLevel } from './dropGeometry';
+import { PercentText } from './PercentText';
 
-interface DropPercentProps {
-  percent: number;
+interface AnimatedPercentProps {
+  progress: DayProgress;
   level: SharedValue<number>;
   /** The height of the drop. */
   height: number;
 }
 
 /** Draws the percent on each side of the waterline, so it stays readable while the water passes. */
-export function DropPercent(props: DropPercentProps): ReactNode {
-  const targetLevel = getPercentLevel(getWaterLevel(props.percent / 100));
+export function AnimatedPercent(props: AnimatedPercentProps): ReactNode {
+  const targetLevel = getPercentLevel(getWaterLevel(props.progress.fraction));
   const textLevel = useDerivedValue(() => withTiming(targetLevel));
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -29,13 +30,13 @@ export function DropPercent(props: DropPercentProps): ReactNode {
   );
 }
 
-interface ClippedPercentProps extends DropPercentProps {
+interface ClippedPercentProps extends AnimatedPercentProps {
   textLevel: DerivedValue<number>;
   isSubmerged: boolean;
 }
 
 function ClippedPercent({
-  percent,
+  progress,
   level,
   height,
   textLevel,
@@ -51,16 +52,7 @@ function ClippedPercent({
   return (
     <Animated.View style={[styles.clip, clipStyle]}>
       <Animated.View style={[styles.content, contentStyle]}>
-        <Text
-          variant="figure"
-          color={isSubmerged ? 'onWater' : 'accent'}
-          isCentered
-          isTabular
-          allowFontScaling={false}
-          style={{ fontSize: height * 0.175, lineHeight: height * 0.22 }}
-        >
-          {`${percent}%`}
-        </Text>
+        <PercentText percent={progress.percent} height={height} isSubmerged={isSubmerged} />
       </Animated.View>
     </Animated.View>
   );

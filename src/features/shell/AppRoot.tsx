@@ -1,3 +1,4 @@
+import { ExpoRoot } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -8,14 +9,14 @@ import { RuntimeContext } from '@/store/hooks';
 import type { Runtime } from '@/store/runtime';
 import { PALETTES } from '@/theme/palettes';
 import { ColorSchemeContext } from '@/theme/styles';
+import { ROUTES } from './routes';
 
-interface AppProvidersProps {
+interface AppRootProps {
   runtime: Runtime;
   controls: Controls;
-  children: ReactNode;
 }
 
-export function AppProviders({ runtime, controls, children }: AppProvidersProps): ReactNode {
+export function AppRoot({ runtime, controls }: AppRootProps): ReactNode {
   const appearance = useStore(runtime.store, (state) => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -29,7 +30,9 @@ export function AppProviders({ runtime, controls, children }: AppProvidersProps)
       <ControlsContext value={controls}>
         <ColorSchemeContext value={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+          <GestureHandlerRootView>
+            <ExpoRoot context={ROUTES} />
+          </GestureHandlerRootView>
         </ColorSchemeContext>
       </ControlsContext>
     </RuntimeContext>
