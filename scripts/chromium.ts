@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns `CHROMIUM_PATH`, or else the first of `EXECUTABLE_NAMES` that is on `PATH`. */
-export function findChromium(): string {
+function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   if (configuredPath) {
     if (!existsSync(configuredPath)) {

@@ -30,7 +30,7 @@ export function ControlPanel({ handles, scheduler }: ControlPanelProps): ReactNo
   const { areWritesFailing } = usePreviewState();
   const [nextNotification] = pending;
 
-  async function replaceAndReload(replaceData: () => Promise<void>): Promise<void> {
+  async function replaceDataAndReload(replaceData: () => Promise<void>): Promise<void> {
     await handles.failWrites(false);
     await replaceData();
     location.assign('/?panel');
@@ -48,12 +48,12 @@ export function ControlPanel({ handles, scheduler }: ControlPanelProps): ReactNo
         {Object.entries(SAMPLE_DAY_COUNTS).map(([duration, dayCount]) => (
           <button
             key={duration}
-            onClick={() => replaceAndReload(() => handles.loadSample({ dayCount }))}
+            onClick={() => replaceDataAndReload(() => handles.loadSample({ dayCount }))}
           >
             {`Load ${duration}`}
           </button>
         ))}
-        <button onClick={() => replaceAndReload(resetPreview)}>Reset to a fresh install</button>
+        <button onClick={() => replaceDataAndReload(resetPreview)}>Reset to a fresh install</button>
         <button
           disabled={!nextNotification}
           onClick={() => nextNotification && handles.deliver(nextNotification.id)}

@@ -76,7 +76,7 @@ export function createNotificationScheduler(): ReminderScheduler {
 
     onAction: subscribeToResponses,
 
-    async showNow({ title, body }) {
+    async showNotification({ title, body }) {
       await ensureChannel();
       await scheduleNotificationAsync({
         content: { title, body, sound: true },

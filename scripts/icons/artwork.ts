@@ -1,10 +1,5 @@
-import {
-  buildWavePath,
-  DROP_HEIGHT,
-  DROP_PATH,
-  DROP_WIDTH,
-  HIGHLIGHT_PATH,
-} from '@/features/drop/dropGeometry';
+import { DROP_HEIGHT, DROP_PATH, DROP_WIDTH, HIGHLIGHT_PATH } from '@/features/drop/dropGeometry';
+import { buildWavePath } from '@/features/drop/waves';
 import { PALETTES } from '@/theme/palettes';
 
 const CANVAS_SIZE = 1024;

@@ -11,6 +11,7 @@ export interface PickerProps {
   label: string;
   /** `value` as the user reads it. */
   valueText: string;
+  /** Not called if the user confirms an unchanged value. */
   onChange: (value: string) => void;
   style: StyleProp<ViewStyle>;
   /** The content of the field that opens the picker. */

@@ -1,6 +1,8 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** True for the first render only. React then renders again at low priority. */
+/** True for the first commit only. React then renders again at low priority. */
 export function useIsFirstFrame(): boolean {
-  return useDeferredValue(false, true);
+  const [isFirstFrame, setIsFirstFrame] = useState(true);
+  useEffect(() => startTransition(() => setIsFirstFrame(false)), []);
+  return isFirstFrame;
 }

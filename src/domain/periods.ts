@@ -43,10 +43,6 @@ export function clampDay(dayKey: DayKey, { firstDay, lastDay }: DayRange): DayKe
   return dayKey > lastDay ? lastDay : dayKey;
 }
 
-export function containsDay(range: DayRange, dayKey: DayKey): boolean {
-  return dayKey >= range.firstDay && dayKey <= range.lastDay;
-}
-
 export function listDays({ firstDay, lastDay }: DayRange): DayKey[] {
   return eachDayOfInterval({ start: toLocalDate(firstDay), end: toLocalDate(lastDay) }).map(
     toDayKey,

@@ -41,5 +41,5 @@ export interface ReminderScheduler {
   /** Registers the one handler. It also receives the press that launched the app. */
   onAction(handler: NotificationActionHandler): void;
   /** Shows a notification immediately, without buttons. */
-  showNow(text: NotificationText): Promise<void>;
+  showNotification(text: NotificationText): Promise<void>;
 }

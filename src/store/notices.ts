@@ -5,7 +5,7 @@ import type { Notice } from './state';
 const NOTICE_DURATION_MS = 5000;
 const LOGGED_NOTICE_KEY = 'logged';
 
-export function showNotice(runtime: Runtime, notice: Notice): void {
+function showNotice(runtime: Runtime, notice: Notice): void {
   runtime.store.setState(({ notices }) => ({
     notices: notices.some(({ key }) => key === notice.key)
       ? notices.map((existing) => (existing.key === notice.key ? notice : existing))

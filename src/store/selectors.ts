@@ -50,3 +50,12 @@ export function selectCurrentStreak(state: AppState): number | null {
 export function selectQuickAmountsMl(state: AppState): number[] {
   return state.quickAmounts.map(({ amountMl }) => amountMl);
 }
+
+export function selectIsPausedToday(state: AppState): boolean {
+  return state.settings.pauseWhenGoalMet && selectIsStoredTotalMet(state);
+}
+
+/** Uses stored entries only, so a reminder sync starts after a drink's write and not during its tap. */
+export function selectIsStoredTotalMet(state: AppState): boolean {
+  return isGoalMet(sumAmounts(state.storedTodayEntries), selectTodayGoal(state));
+}

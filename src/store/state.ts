@@ -33,7 +33,7 @@ export interface AppState extends Preferences {
   scheduledPlan: ReminderPlan | null;
   /** Reminders for which the latest sync failed. */
   failedReminderIds: string[];
-  /** Android can list an alarm that it has lost, so the first sync of a launch skips the diff. */
+  /** Makes the next sync skip the diff. Set at launch, on resume and after a failed sync. */
   shouldRescheduleAll: boolean;
   /** Changes each time the body of a notification is tapped. */
   lastOpenPressId: string | null;

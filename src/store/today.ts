@@ -1,8 +1,9 @@
 import { shiftDay, toDayKey } from '@/domain/days';
 import type { DayKey } from '@/domain/model';
 import { type AmountUsage, USAGE_WINDOW_DAYS } from '@/domain/preferredAmounts';
-import { type Repository, RepositoryOpenError } from '@/services/repository';
+import type { Repository } from '@/services/repository';
 import { showMessage } from './notices';
+import { reportFatalReadError } from './readFailures';
 import type { Runtime } from './runtime';
 
 export function readAmountUsage(repository: Repository, today: DayKey): Promise<AmountUsage[]> {
@@ -32,7 +33,7 @@ export async function refreshToday(runtime: Runtime): Promise<void> {
       storedTodayEntries: newDayEntries ?? state.storedTodayEntries,
     }));
   } catch (error) {
-    if (error instanceof RepositoryOpenError) store.setState({ loadStatus: error.failure });
-    else showMessage(runtime, 'error', 'Couldn’t read your latest drinks.');
+    if (reportFatalReadError(runtime, error)) return;
+    showMessage(runtime, 'error', 'Couldn’t read your latest drinks.');
   }
 }

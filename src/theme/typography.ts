@@ -31,7 +31,7 @@ function createTypeStyle(
 
 /** Text that is already large grows less with the system font size, as on both platforms. */
 export const TYPE_SCALE = {
-  amount: createTypeStyle(SEMIBOLD, 56, 68, 1),
+  amount: createTypeStyle(SEMIBOLD, 52, 64, 1),
   title: createTypeStyle(SEMIBOLD, 40, 48, 1.1),
   figure: createTypeStyle(SEMIBOLD, 36, 42, 1.2),
   tileFigure: createTypeStyle(SEMIBOLD, 28, 34, 1.4),

@@ -32,6 +32,15 @@ describe.each([
     expect(screen.queryByText('Couldn’t load this period')).toBeNull();
     expect(screen.getByTestId(totalTestId)).toBeOnTheScreen();
   });
+
+  test('shows the damaged-file screen if its read finds a corrupt page', async () => {
+    const { file } = await launchApp();
+    jest.spyOn(file, 'each').mockImplementation(() => {
+      throw new Error('database disk image is malformed');
+    });
+    await openTab(tab);
+    expect(screen.getByText(/looks damaged/)).toBeOnTheScreen();
+  });
 });
 
 test('hidden tabs add no SQL statement to a quick add', async () => {

@@ -50,11 +50,11 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
   const system = createStore<SystemState>(() => ({ ...INITIAL_SYSTEM_STATE, ...initialState }));
   let actionHandler: NotificationActionHandler | undefined;
 
-  function removePending(ids: readonly string[]): void {
+  function removePendingRequests(ids: readonly string[]): void {
     system.setState(({ pending }) => ({ pending: pending.filter(({ id }) => !ids.includes(id)) }));
   }
 
-  function putPending(request: NotificationRequest): void {
+  function putPendingRequest(request: NotificationRequest): void {
     system.setState(({ pending }) => ({
       pending: [...pending.filter(({ id }) => id !== request.id), request]
         .sort((first, second) => first.fireAtMs - second.fireAtMs)
@@ -80,12 +80,12 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
     if (!request) throw new Error(`No pending notification: id=${id}`);
 
     if (request.weekly) {
-      putPending({
+      putPendingRequest({
         ...request,
         fireAtMs: findNextWeeklyFiring(request.weekly, new Date()).getTime(),
       });
     } else {
-      removePending([id]);
+      removePendingRequests([id]);
     }
     putDelivery({
       request,
@@ -132,11 +132,11 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
     },
 
     async schedule(request) {
-      putPending(request);
+      putPendingRequest(request);
       return request.id;
     },
 
-    cancel: async (ids) => removePending(ids),
+    cancel: async (ids) => removePendingRequests(ids),
 
     listPending: async () => system.getState().pending,
 
@@ -144,7 +144,7 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
       actionHandler = handler;
     },
 
-    async showNow(text) {
+    async showNotification(text) {
       system.setState((state) => ({
         immediateNotifications: [...state.immediateNotifications, text],
       }));

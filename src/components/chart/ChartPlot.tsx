@@ -53,13 +53,7 @@ export function ChartPlot({ bars, ticks, scale, selectedIndex }: ChartPlotProps)
       {mutedPath !== '' && <Path d={mutedPath} fill={palette.waterMuted} />}
       {emphasizedPath !== '' && <Path d={emphasizedPath} fill={`url(#${gradientId})`} />}
       {targetPath !== '' && (
-        <Path
-          testID="chart-target"
-          d={targetPath}
-          fill="none"
-          stroke={palette.text}
-          strokeDasharray="4 3"
-        />
+        <Path d={targetPath} fill="none" stroke={palette.text} strokeDasharray="4 3" />
       )}
     </Svg>
   );

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useTextWidth } from '../useTextWidth';
 
-const MAX_FONT_SCALE = 1.4;
+const TOAST_MAX_FONT_SCALE = 1.4;
 /** Below this text width, the icon tile gives its space to the message. */
 const MIN_WIDTH_FOR_ICON = 340;
 
@@ -33,7 +33,7 @@ export function ToastCard({
   return (
     <View testID="toast" role={tone === 'danger' ? 'alert' : 'status'} style={styles.card}>
       {hasRoomForIcon && <IconTile name={icon} tone={tone} />}
-      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.message}>
+      <Text variant="label" maxFontSizeMultiplier={TOAST_MAX_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       <Touchable
@@ -44,7 +44,7 @@ export function ToastCard({
         onPress={onAction}
         style={styles.action}
       >
-        <Text variant="rowTitle" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="rowTitle" color="accent" maxFontSizeMultiplier={TOAST_MAX_FONT_SCALE}>
           {actionLabel}
         </Text>
       </Touchable>

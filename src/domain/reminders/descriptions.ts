@@ -49,7 +49,9 @@ export function describeSchedule(
 
   const start = formatClockTime(schedule.windowStart, locale);
   const end = formatClockTime(schedule.windowEnd, locale);
-  return `Every ${formatDuration(schedule.intervalMin)} · ${start}–${end}\n${days}`;
+  // No-break spaces keep "PM" on the same line as its time.
+  const window = `${start}–${end}`.replaceAll(' ', '\u00a0');
+  return `Every ${formatDuration(schedule.intervalMin)} · ${window}\n${days}`;
 }
 
 /** "today", "tomorrow" or "on Friday 22 Jan". */

@@ -28,7 +28,7 @@ export function listFixedOccurrences(
   now: Date,
 ): Occurrence[] {
   /** Returns `null` inside quiet hours. */
-  function createWeekly(
+  function createWeeklyOccurrence(
     kind: NotificationKind,
     day: Weekday,
     minuteOffset: number,
@@ -51,10 +51,12 @@ export function listFixedOccurrences(
 
   const minute = toMinuteOfDay(reminder.timeOfDay);
   return listWeekdays(0).flatMap((day) => {
-    const main = hasWeekday(reminder.weekdays, day) ? createWeekly('reminder', day, minute) : null;
+    const main = hasWeekday(reminder.weekdays, day)
+      ? createWeeklyOccurrence('reminder', day, minute)
+      : null;
     if (!main) return [];
     const advance = reminder.advance
-      ? createWeekly('advance', day, minute - ADVANCE_MINUTES)
+      ? createWeeklyOccurrence('advance', day, minute - ADVANCE_MINUTES)
       : null;
     return advance ? [main, { ...advance, mainId: main.id }] : [main];
   });
@@ -84,7 +86,11 @@ export function listIntervalOccurrences(
   options: IntervalOptions,
 ): Occurrence[] {
   const { quietHours, now } = options;
-  const createOnce = (kind: NotificationKind, fireAt: Date, mainId?: string): Occurrence => ({
+  const createSingleOccurrence = (
+    kind: NotificationKind,
+    fireAt: Date,
+    mainId?: string,
+  ): Occurrence => ({
     id: `${reminder.id}.${kind}.${fireAt.getTime()}`,
     reminder,
     kind,
@@ -94,12 +100,14 @@ export function listIntervalOccurrences(
   });
 
   const firings = listIntervalFirings(reminder, options).map((fireAt) =>
-    createOnce('reminder', fireAt),
+    createSingleOccurrence('reminder', fireAt),
   );
   if (!reminder.advance) return firings;
 
   const advances = firings
-    .map(({ id, fireAt }) => createOnce('advance', subMinutes(fireAt, ADVANCE_MINUTES), id))
+    .map(({ id, fireAt }) =>
+      createSingleOccurrence('advance', subMinutes(fireAt, ADVANCE_MINUTES), id),
+    )
     .filter(({ fireAt }) => fireAt.getTime() > now.getTime() && !isQuietTime(fireAt, quietHours));
   return [...firings, ...advances];
 }

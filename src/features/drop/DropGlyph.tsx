@@ -5,7 +5,7 @@ import { DROP_PATH, getDropViewport } from './dropGeometry';
 
 interface DropGlyphProps {
   height: number;
-  /** The filled share of the height, from 0 to 1. */
+  /** The filled fraction of the height, from 0 to 1. */
   fraction?: number;
 }
 

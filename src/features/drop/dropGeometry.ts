@@ -21,7 +21,7 @@ export function getDropViewport(height: number): {
 const LOW_END = { fraction: 0.1, minLevel: 0.035 };
 const HIGH_END = { fraction: 0.88, maxLevel: 0.93 };
 
-/** The height of the water as a share of the drop's. It equals `fraction` except near the ends. */
+/** The height of the water as a fraction of the drop's. It equals `fraction` except near the ends. */
 export function getWaterLevel(fraction: number): number {
   if (fraction <= 0) return 0;
   if (fraction >= 1) return 1;
@@ -29,13 +29,13 @@ export function getWaterLevel(fraction: number): number {
     return LOW_END.minLevel + (fraction / LOW_END.fraction) * (LOW_END.fraction - LOW_END.minLevel);
   }
   if (fraction > HIGH_END.fraction) {
-    const share = (fraction - HIGH_END.fraction) / (1 - HIGH_END.fraction);
-    return HIGH_END.fraction + share * (HIGH_END.maxLevel - HIGH_END.fraction);
+    const ratio = (fraction - HIGH_END.fraction) / (1 - HIGH_END.fraction);
+    return HIGH_END.fraction + ratio * (HIGH_END.maxLevel - HIGH_END.fraction);
   }
   return fraction;
 }
 
-/** The centre of the drop's circle, as a share of its height from the bottom. */
+/** The centre of the drop's circle, as a fraction of its height from the bottom. */
 const CENTER_LEVEL = 0.375;
 /** From this level, the water is deep enough to hold the percent. */
 const SUBMERGED_FROM_LEVEL = 0.4;
@@ -46,28 +46,4 @@ export function getPercentLevel(waterLevel: number): number {
   return waterLevel < SUBMERGED_FROM_LEVEL
     ? Math.max(CENTER_LEVEL, waterLevel + WATERLINE_CLEARANCE)
     : Math.min(CENTER_LEVEL, waterLevel - WATERLINE_CLEARANCE);
-}
-
-interface Wave {
-  surfaceY: number;
-  amplitude: number;
-  /** In radians. */
-  phase: number;
-  /** How far the right edge is below the centre. */
-  tilt: number;
-}
-
-const WAVELENGTH = 150;
-const WAVE_SEGMENT_WIDTH = 6;
-
-/** The area under one wave, across the full width of the drop. */
-export function buildWavePath({ surfaceY, amplitude, phase, tilt }: Wave): string {
-  'worklet';
-  let path = `M0 ${DROP_HEIGHT + 1}`;
-  for (let x = 0; x <= DROP_WIDTH; x += WAVE_SEGMENT_WIDTH) {
-    const waveOffset = amplitude * Math.sin((x / WAVELENGTH) * 2 * Math.PI + phase);
-    const tiltOffset = tilt * ((2 * x) / DROP_WIDTH - 1);
-    path += `L${x} ${(surfaceY + waveOffset + tiltOffset).toFixed(2)}`;
-  }
-  return `${path}V${DROP_HEIGHT + 1}Z`;
 }

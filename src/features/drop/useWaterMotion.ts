@@ -15,7 +15,7 @@ const SETTLE_TIMING = { duration: 1500, easing: Easing.out(Easing.quad) };
 const PHASE_TRAVEL = 4 * Math.PI;
 
 export interface WaterMotion {
-  /** The height of the water as a share of the drop's. */
+  /** The height of the water as a fraction of the drop's. */
   level: SharedValue<number>;
   /** The horizontal offset of the waves, in radians. */
   phase: SharedValue<number>;

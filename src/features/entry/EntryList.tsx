@@ -1,6 +1,7 @@
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Card, ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { useIsFirstFrame } from '@/components/useIsFirstFrame';
 import { sortNewestFirst } from '@/domain/entries';
 import type { WaterEntry } from '@/domain/model';
 import { EntryRow } from './EntryRow';
@@ -19,7 +20,7 @@ export const EntryList = memo(function EntryList({
   emptyTitle,
   emptyHint,
 }: EntryListProps): ReactNode {
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const rowLimit = useIsFirstFrame() ? INITIAL_ROW_COUNT : entries.length;
   if (entries.length === 0) {
     return (
       <Card>

@@ -28,10 +28,7 @@ export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProp
   const currentTime = getClockTime(loggedAt);
 
   function pickDateTime(dayKey: DayKey, clockTime: ClockTime): void {
-    // Confirming an unchanged picker keeps the stored seconds and offset.
-    if (dayKey !== currentDay || clockTime !== currentTime) {
-      onChange({ kind: 'picked', dayKey, clockTime });
-    }
+    onChange({ kind: 'picked', dayKey, clockTime });
   }
 
   return (

@@ -101,7 +101,7 @@ const useStyles = createStyleHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
   },
   field: {
     flex: 1,

@@ -14,7 +14,7 @@ export const COLUMN_WIDTH = '14.28%';
 interface CalendarCellProps {
   dayKey: DayKey;
   label: string;
-  /** The share of the day's goal. 1 means that it was met. */
+  /** The fraction of the day's goal. 1 means that it was met. */
   fraction: number;
   isToday: boolean;
   isSelected: boolean;

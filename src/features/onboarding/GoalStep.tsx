@@ -24,7 +24,7 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
 
   const changeGoal = (draft: AmountDraft): void => field.onChange({ ...draft, unit });
 
-  async function continueIfValid(): Promise<void> {
+  async function submitStep(): Promise<void> {
     if (await form.trigger('goal')) onNext();
   }
 
@@ -33,7 +33,7 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
       position={position}
       title="Daily goal"
       sentence="How much would you like to drink?"
-      actions={<Button label="Continue" onPress={continueIfValid} />}
+      actions={<Button label="Continue" onPress={submitStep} />}
     >
       <Card>
         <AmountField

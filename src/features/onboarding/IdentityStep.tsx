@@ -31,7 +31,7 @@ export function IdentityStep({ form, position, onNext }: StepProps): ReactNode {
     }
   }
 
-  async function continueIfValid(): Promise<void> {
+  async function submitStep(): Promise<void> {
     if (await form.trigger('name')) onNext();
   }
 
@@ -40,7 +40,7 @@ export function IdentityStep({ form, position, onNext }: StepProps): ReactNode {
       position={position}
       title="About you"
       sentence="You can change both of these later."
-      actions={<Button label="Continue" onPress={continueIfValid} />}
+      actions={<Button label="Continue" onPress={submitStep} />}
     >
       <Card>
         <NameField

@@ -10,11 +10,11 @@ import { AnimatedDropGraphic } from '../drop/AnimatedDropGraphic';
 import { useWaterMotion } from '../drop/useWaterMotion';
 import type { StepProps } from './StepPage';
 
-const DROP_SHARE_OF_WINDOW = 0.21;
+const DROP_TO_WINDOW_RATIO = 0.21;
 
 export function WelcomeStep({ onNext }: StepProps): ReactNode {
   const motion = useWaterMotion(0.8, 0.2);
-  const dropHeight = Math.round(useWindowDimensions().height * DROP_SHARE_OF_WINDOW);
+  const dropHeight = Math.round(useWindowDimensions().height * DROP_TO_WINDOW_RATIO);
   return (
     <Page hasGradient footer={<Button label="Get started" onPress={onNext} />}>
       <View style={styles.content}>

@@ -8,11 +8,9 @@ import type { Reminder } from '@/domain/model';
 import { describeSchedule, describeSilencing } from '@/domain/reminders/descriptions';
 import { getQuietHours } from '@/domain/reminders/quietHours';
 import { ADVANCE_MINUTES } from '@/domain/reminders/schedule';
-import { useAppState, useRuntime } from '@/store/hooks';
+import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { updateReminder } from '@/store/reminders/edits';
-import { selectIsPausedToday } from '@/store/reminders/sync';
-import { selectDisplayFormat } from '@/store/selectors';
-import type { AppState } from '@/store/state';
+import { selectIsPausedToday } from '@/store/selectors';
 import { SPACING } from '@/theme/metrics';
 import { SCHEDULE_ICONS } from './templates';
 
@@ -22,12 +20,21 @@ export const ReminderRow = memo(function ReminderRow({
   reminder: Reminder;
 }): ReactNode {
   const runtime = useRuntime();
-  const details = useAppState((state) => listDetails(state, reminder));
+  const format = useDisplayFormat();
+  const quietHours = useAppState((state) => getQuietHours(state.settings));
+  const isPausedToday = useAppState(selectIsPausedToday);
   const isUndelivered = useAppState(
     ({ settings, failedReminderIds }) =>
       reminder.enabled &&
       (settings.permission !== 'granted' || failedReminderIds.includes(reminder.id)),
   );
+  const isPaused = isPausedToday && reminder.enabled && reminder.kind === 'interval';
+  const details = [
+    describeSchedule(reminder, format),
+    reminder.advance ? `Alert ${ADVANCE_MINUTES} min before` : null,
+    reminder.enabled ? describeSilencing(reminder, quietHours) : null,
+    isPaused ? 'Resting until tomorrow' : null,
+  ].filter((detail) => detail !== null);
 
   return (
     <ListRow
@@ -53,15 +60,5 @@ export const ReminderRow = memo(function ReminderRow({
     </ListRow>
   );
 });
-
-function listDetails(state: AppState, reminder: Reminder): string[] {
-  const isPaused = reminder.enabled && reminder.kind === 'interval' && selectIsPausedToday(state);
-  return [
-    describeSchedule(reminder, selectDisplayFormat(state)),
-    reminder.advance ? `Alert ${ADVANCE_MINUTES} min before` : null,
-    reminder.enabled ? describeSilencing(reminder, getQuietHours(state.settings)) : null,
-    isPaused ? 'Resting until tomorrow' : null,
-  ].filter((detail) => detail !== null);
-}
 
 const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

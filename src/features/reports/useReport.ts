@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { Repository } from '@/services/repository';
 import { useRuntime } from '@/store/hooks';
+import { reportFatalReadError } from '@/store/readFailures';
 
 interface ReportState<Report> {
   /** The latest result. It stays in place while the next one loads. */
@@ -17,28 +18,31 @@ export function useReport<Request, Report>(
   readReport: (repository: Repository, request: Request) => Promise<Report>,
   request: Request,
 ): ReportState<Report> & { reloadReport: () => void } {
-  const { repository, store } = useRuntime();
+  const runtime = useRuntime();
   const [state, setState] = useState<ReportState<Report>>({ report: null, hasFailed: false });
   const latestReadId = useRef(0);
 
   const reloadReport = useCallback(() => {
     const readId = ++latestReadId.current;
-    const applyIfLatest = (result: ReportState<Report>): void => {
+    const applyLatestResult = (result: ReportState<Report>): void => {
       if (readId === latestReadId.current) setState(result);
     };
-    readReport(repository, request).then(
-      (report) => applyIfLatest({ report, hasFailed: false }),
-      () => applyIfLatest({ report: null, hasFailed: true }),
+    readReport(runtime.repository, request).then(
+      (report) => applyLatestResult({ report, hasFailed: false }),
+      (error) => {
+        if (reportFatalReadError(runtime, error)) return;
+        applyLatestResult({ report: null, hasFailed: true });
+      },
     );
-  }, [readReport, repository, request]);
+  }, [readReport, runtime, request]);
 
   useFocusEffect(
     useCallback(() => {
       reloadReport();
-      return store.subscribe((current, previous) => {
+      return runtime.store.subscribe((current, previous) => {
         if (current.historyRevision !== previous.historyRevision) reloadReport();
       });
-    }, [reloadReport, store]),
+    }, [reloadReport, runtime]),
   );
 
   return { ...state, reloadReport };

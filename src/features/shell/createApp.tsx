@@ -10,9 +10,10 @@ import { startRuntime } from '@/store/lifecycle';
 import { createRuntime } from '@/store/runtime';
 import { FONT_ASSETS } from '@/theme/typography';
 
-/** The screens, the database and the fonts load concurrently. The runtime works without React. */
+/** Starts the runtime at once, so that it also works in a background launch without React. */
 export function createApp(services: Services, controls: Controls): ComponentType {
   void preventAutoHideAsync();
+  // The preview fetches this as a second script while its database opens. A phone has it bundled.
   const rootModule = import('./AppRoot');
   const runtime = createRuntime(services);
   void startRuntime(runtime);

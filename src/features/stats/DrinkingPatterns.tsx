@@ -16,7 +16,7 @@ export const DrinkingPatterns = memo(function DrinkingPatterns({
   report: StatsReport;
 }): ReactNode {
   const format = useDisplayFormat();
-  // These charts start below the fold, so the figures do not wait for them.
+  // These charts start outside the viewport, so the figures do not wait for them.
   if (useIsFirstFrame()) return null;
   // A day's main chart is already by hour, and it has one weekday.
   if (report.kind === 'day' || report.summary.totalMl === 0) return null;

@@ -11,7 +11,7 @@ const HOURS_PER_AXIS_LABEL = 6;
 /** With more months than this, the axis names years. */
 const MAX_NAMED_MONTH_COUNT = 24;
 
-/** Changes with the period, so that a chart forgets its selected bar. */
+/** Changes with the period, so that a chart resets its selected bar. */
 export function getChartKey({ kind, range }: StatsReport): string {
   return `${kind} ${range.firstDay}`;
 }

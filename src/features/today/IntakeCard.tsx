@@ -22,7 +22,7 @@ import { ProgressDrop } from '../drop/ProgressDrop';
 
 const MIN_DROP_HEIGHT = 88;
 const MAX_DROP_HEIGHT = 260;
-const DROP_SHARE_OF_WINDOW = 0.235;
+const DROP_TO_WINDOW_RATIO = 0.235;
 /** The height of everything else from the page title down to the Custom button. */
 const FIXED_CONTENT_HEIGHT = 392;
 /** Below this text width, the remainder and the hint each get a line. */
@@ -88,7 +88,7 @@ function selectHint(state: AppState): string | null {
 function useDropHeight(): number {
   const { height } = useWindowDimensions();
   const available = height - useSafeAreaInsets().top - useTabBarClearance() - FIXED_CONTENT_HEIGHT;
-  const preferred = Math.min(height * DROP_SHARE_OF_WINDOW, MAX_DROP_HEIGHT);
+  const preferred = Math.min(height * DROP_TO_WINDOW_RATIO, MAX_DROP_HEIGHT);
   return Math.round(Math.max(Math.min(preferred, available), MIN_DROP_HEIGHT));
 }
 

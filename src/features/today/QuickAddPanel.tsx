@@ -85,8 +85,8 @@ const QuickAddButton = memo(function QuickAddButton({ amountMl }: { amountMl: nu
 
 /** Grows over the whole range of amounts, and fastest across everyday glass sizes. */
 function getGlyphHeight(amountMl: number): number {
-  const share = amountMl / (amountMl + MIDPOINT_ML);
-  return MIN_GLYPH_HEIGHT + share * (MAX_GLYPH_HEIGHT - MIN_GLYPH_HEIGHT);
+  const ratio = amountMl / (amountMl + MIDPOINT_ML);
+  return MIN_GLYPH_HEIGHT + ratio * (MAX_GLYPH_HEIGHT - MIN_GLYPH_HEIGHT);
 }
 
 const useStyles = createStyleHook((palette) => ({

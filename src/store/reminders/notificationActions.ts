@@ -27,7 +27,7 @@ export async function handleNotificationAction(
     return;
   }
   try {
-    await ensureLoaded(runtime);
+    await ensureDataLoaded(runtime);
     if (action.kind === 'log') await logFromNotification(runtime, action, pressedAt);
     else await snoozeFromNotification(runtime, action, pressedAt);
   } catch {
@@ -36,7 +36,7 @@ export async function handleNotificationAction(
   await syncReminders(runtime);
 }
 
-async function ensureLoaded(runtime: Runtime): Promise<void> {
+async function ensureDataLoaded(runtime: Runtime): Promise<void> {
   if (runtime.store.getState().loadStatus !== 'ready') await loadStoredData(runtime);
   const { loadStatus } = runtime.store.getState();
   if (loadStatus !== 'ready') {
@@ -86,9 +86,9 @@ async function reportFailure(runtime: Runtime, action: ButtonAction): Promise<vo
     action.kind === 'log'
       ? {
           title: `Couldn’t save ${formatAmount(action.amountMl, format)}`,
-          body: 'Please add it again in Brimful.',
+          body: 'Check Today, and add it if it’s missing.',
         }
       : { title: 'Couldn’t snooze that reminder', body: 'It will come again at its usual time.' };
   showMessage(runtime, 'error', `${text.title}. ${text.body}`);
-  await runtime.scheduler.showNow(text).catch(() => undefined);
+  await runtime.scheduler.showNotification(text).catch(() => undefined);
 }

@@ -1,7 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { sumAmounts } from '@/domain/entries';
-import { isGoalMet } from '@/domain/goals';
 import type { PermissionStatus, Snooze } from '@/domain/model';
 import { getGlassAmount } from '@/domain/preferredAmounts';
 import { buildReminderPlan, type ReminderPlan } from '@/domain/reminders/plan';
@@ -9,10 +7,15 @@ import { getQuietHours } from '@/domain/reminders/quietHours';
 import type { ReminderRepository, StoredReminder } from '@/services/reminderRepository';
 import type { NotificationRequest } from '@/services/reminderScheduler';
 import type { Runtime } from '../runtime';
-import { selectDisplayFormat, selectTodayGoal, selectUnit } from '../selectors';
+import {
+  selectDisplayFormat,
+  selectIsPausedToday,
+  selectIsStoredTotalMet,
+  selectUnit,
+} from '../selectors';
 import type { AppState } from '../state';
 import { createNotificationRequests } from './notificationRequests';
-import { reconcilePending } from './reconcilePending';
+import { reconcileNotifications } from './reconcileNotifications';
 
 /** Syncs whenever an input of the plan changes, which includes the load at launch. */
 export function watchReminderInputs(runtime: Runtime): void {
@@ -40,15 +43,6 @@ export function syncReminders(runtime: Runtime): Promise<void> {
       }));
     }
   });
-}
-
-export function selectIsPausedToday(state: AppState): boolean {
-  return state.settings.pauseWhenGoalMet && selectIsStoredTotalMet(state);
-}
-
-/** Uses stored entries only, so a sync starts after a drink's write and not during its tap. */
-function selectIsStoredTotalMet(state: AppState): boolean {
-  return isGoalMet(sumAmounts(state.storedTodayEntries), selectTodayGoal(state));
 }
 
 function selectLogAmount(state: AppState): number {
@@ -93,7 +87,11 @@ async function runSync(runtime: Runtime): Promise<void> {
     : [];
 
   store.setState({ shouldRescheduleAll: false });
-  const failedRequests = await reconcilePending(scheduler, requests, state.shouldRescheduleAll);
+  const failedRequests = await reconcileNotifications(
+    scheduler,
+    requests,
+    state.shouldRescheduleAll,
+  );
   store.setState({
     scheduledPlan: isPermitted ? plan : null,
     failedReminderIds: failedRequests.map(({ reminderId }) => reminderId),

@@ -54,8 +54,8 @@ describe('with the app in the foreground', () => {
     expect(getActions()).toMatchObject([{ kind: 'open' }]);
   });
 
-  test('the body of a showNow notification reports an open action', async () => {
-    await scheduler.showNow({ title: 'Not saved', body: 'Try again' });
+  test('the body of a showNotification notification reports an open action', async () => {
+    await scheduler.showNotification({ title: 'Not saved', body: 'Try again' });
     await system.pressBody([...system.delivered.keys()].at(-1));
     expect(getActions()).toMatchObject([{ kind: 'open' }]);
   });

@@ -123,8 +123,8 @@ describe('triggers', () => {
       expect(system.channels.has(trigger.channelId)).toBe(true);
     });
 
-    test('showNow creates and uses the channel', async () => {
-      await scheduler.showNow({ title: 'Not saved', body: 'Try again' });
+    test('showNotification creates and uses the channel', async () => {
+      await scheduler.showNotification({ title: 'Not saved', body: 'Try again' });
       const [{ trigger }] = system.delivered.values();
       expect(system.channels.has(trigger.channelId)).toBe(true);
     });
@@ -183,9 +183,9 @@ describe('presentation', () => {
     expect(system.bannerIds).toEqual([REQUEST_ID]);
   });
 
-  test('showNow delivers its text immediately without buttons', async () => {
+  test('showNotification delivers its text immediately without buttons', async () => {
     const text = { title: 'Not saved', body: 'Try again' };
-    await scheduler.showNow(text);
+    await scheduler.showNotification(text);
     expect([...system.delivered.values()]).toMatchObject([{ content: text, actions: [] }]);
   });
 });

@@ -1,9 +1,5 @@
-import {
-  buildWavePath,
-  DROP_HEIGHT,
-  DROP_WIDTH,
-  getWaterLevel,
-} from '@/features/drop/dropGeometry';
+import { DROP_HEIGHT, DROP_WIDTH, getWaterLevel } from '@/features/drop/dropGeometry';
+import { buildWavePath } from '@/features/drop/waves';
 
 test.each([
   [0, 0],

@@ -4,7 +4,7 @@ import type { NotificationRequest, ReminderScheduler } from '@/services/reminder
  * Makes the system's pending list equal `requests`, and returns those that could not be scheduled.
  * It starts from what the system reports, so it also repairs an interrupted earlier run.
  */
-export async function reconcilePending(
+export async function reconcileNotifications(
   scheduler: ReminderScheduler,
   requests: readonly NotificationRequest[],
   shouldRescheduleAll: boolean,
