@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/theme/metrics';
 import { AVATAR_COLORS, PALETTES } from '@/theme/palettes';
 import { buildEntry } from '../support/records';
 import { launchApp } from './support/app';
 import {
+  advanceTime,
   chooseOption,
   openTab,
   pressButton,
@@ -174,6 +176,23 @@ describe('quick amounts', () => {
   test('the only one cannot be removed', async () => {
     await openProfile({ quickAmountsMl: [250] });
     expect(getButton('Remove 250 ml')).toBeDisabled();
+  });
+
+  test('the second tap of a double tap does not remove the row that moved up', async () => {
+    const app = await openProfile();
+    await pressButton('Remove 250 ml');
+    await pressButton('Remove 350 ml');
+    const { quickAmounts } = await app.readContents();
+    expect(quickAmounts.map(({ amountMl }) => amountMl)).toEqual([150, 350, 500]);
+  });
+
+  test('another can be removed after the double tap timeout', async () => {
+    const app = await openProfile();
+    await pressButton('Remove 250 ml');
+    await advanceTime(DOUBLE_TAP_TIMEOUT_MS);
+    await pressButton('Remove 350 ml');
+    const { quickAmounts } = await app.readContents();
+    expect(quickAmounts.map(({ amountMl }) => amountMl)).toEqual([150, 500]);
   });
 
   test('one tap stores round fl oz sizes', async () => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { GroupHeading } from '@/components/GroupHeading';
@@ -17,6 +17,7 @@ import {
 import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { setQuickAmounts } from '@/store/preferences';
 import { selectQuickAmountsMl } from '@/store/selectors';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@/theme/metrics';
 import { QuickAmountSheet } from './QuickAmountSheet';
 
 /** Below this text width, a row's three buttons leave no room for its icon. */
@@ -28,6 +29,15 @@ export function QuickAmountList(): ReactNode {
   const amountsMl = useAppState(selectQuickAmountsMl);
   const { openSheet } = useSheetActions();
   const hasRoundSizes = ROUND_SIZES_ML.every((amountMl) => amountsMl.includes(amountMl));
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  // The next row moves under the finger, so a double tap would otherwise remove that one too.
+  async function removeAmount(removedMl: number): Promise<void> {
+    setIsRemoving(true);
+    const remainingMl = amountsMl.filter((amountMl) => amountMl !== removedMl);
+    await setQuickAmounts(runtime, remainingMl);
+    setTimeout(() => setIsRemoving(false), DOUBLE_TAP_TIMEOUT_MS);
+  }
 
   return (
     <>
@@ -37,7 +47,13 @@ export function QuickAmountList(): ReactNode {
       />
       <ListCard>
         {amountsMl.map((amountMl) => (
-          <QuickAmountRow key={amountMl} amountMl={amountMl} amountsMl={amountsMl} />
+          <QuickAmountRow
+            key={amountMl}
+            amountMl={amountMl}
+            amountsMl={amountsMl}
+            canRemove={!isRemoving && amountsMl.length > MIN_QUICK_AMOUNT_COUNT}
+            onRemove={() => removeAmount(amountMl)}
+          />
         ))}
       </ListCard>
       {amountsMl.length < MAX_QUICK_AMOUNT_COUNT && (
@@ -59,13 +75,19 @@ export function QuickAmountList(): ReactNode {
   );
 }
 
+interface QuickAmountRowProps {
+  amountMl: number;
+  amountsMl: readonly number[];
+  canRemove: boolean;
+  onRemove: () => void;
+}
+
 function QuickAmountRow({
   amountMl,
   amountsMl,
-}: {
-  amountMl: number;
-  amountsMl: readonly number[];
-}): ReactNode {
+  canRemove,
+  onRemove,
+}: QuickAmountRowProps): ReactNode {
   const runtime = useRuntime();
   const title = formatAmount(amountMl, useDisplayFormat());
   const { openSheet } = useSheetActions();
@@ -95,13 +117,8 @@ function QuickAmountRow({
           <IconButton
             label={`Remove ${title}`}
             icon="trash-outline"
-            disabled={amountsMl.length <= MIN_QUICK_AMOUNT_COUNT}
-            onPress={() =>
-              setQuickAmounts(
-                runtime,
-                amountsMl.filter((otherMl) => otherMl !== amountMl),
-              )
-            }
+            disabled={!canRemove}
+            onPress={onRemove}
           />
         </>
       }
