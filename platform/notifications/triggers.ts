@@ -1,11 +1,9 @@
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import { type NotificationTriggerInput, SchedulableTriggerInputTypes } from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { WeeklyTime } from '@/domain/model';
 import type { NotificationRequest } from '@/services/reminderScheduler';
 import { CHANNEL_ID } from './channel';
-
-const MS_PER_SECOND = 1000;
-const MS_PER_HOUR = 3_600_000;
 
 export const IMMEDIATE_TRIGGER: NotificationTriggerInput = { channelId: CHANNEL_ID };
 
@@ -51,13 +49,13 @@ function createDateTrigger(fireAtMs: number): NotificationTriggerInput {
     type: SchedulableTriggerInputTypes.DATE,
     channelId: CHANNEL_ID,
     // iOS truncates to whole seconds, and rejects the request if the result is in the past.
-    date: Math.ceil(fireAtMs / MS_PER_SECOND) * MS_PER_SECOND,
+    date: Math.ceil(fireAtMs / millisecondsInSecond) * millisecondsInSecond,
   };
 }
 
 /** When clocks go back, one local time matches two instants. */
 function isInRepeatedHour(instantMs: number): boolean {
-  const offsetBefore = new Date(instantMs - MS_PER_HOUR).getTimezoneOffset();
-  const offsetAfter = new Date(instantMs + MS_PER_HOUR).getTimezoneOffset();
+  const offsetBefore = new Date(instantMs - millisecondsInHour).getTimezoneOffset();
+  const offsetAfter = new Date(instantMs + millisecondsInHour).getTimezoneOffset();
   return offsetBefore < offsetAfter;
 }

@@ -1,5 +1,5 @@
 import { toDayKey } from '@/domain/days';
-import { RepositoryOpenError } from '@/services/repository';
+import { reportFatalReadError } from './readFailures';
 import type { Runtime } from './runtime';
 import { readAmountUsage, refreshToday } from './today';
 
@@ -26,7 +26,6 @@ export async function loadStoredData(runtime: Runtime): Promise<void> {
     // Counting the streak takes longer as it grows, so launch does not wait for it.
     void refreshToday(runtime);
   } catch (error) {
-    const failure = error instanceof RepositoryOpenError ? error.failure : 'unavailable';
-    store.setState({ loadStatus: failure });
+    if (!reportFatalReadError(runtime, error)) store.setState({ loadStatus: 'unavailable' });
   }
 }

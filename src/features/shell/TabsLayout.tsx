@@ -4,7 +4,6 @@ import { type ReactNode, useEffect } from 'react';
 import { useSheetActions } from '@/components/sheet/SheetHost';
 import { type Tab, TabBar } from '@/components/TabBar';
 import { useRuntime } from '@/store/hooks';
-import { usePalette } from '@/theme/styles';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
 const TABS: readonly Tab[] = [
@@ -21,14 +20,10 @@ const TABS: readonly Tab[] = [
 ];
 
 export function TabsLayout(): ReactNode {
-  const backgroundColor = usePalette().page;
   useOpenTodayOnNotificationTap();
   return (
     <>
-      <Tabs
-        tabBar={renderTabBar}
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
-      >
+      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}

@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { toDayKey, toTimestamp } from '@/domain/days';
+import { toTimestamp } from '@/domain/days';
 import type { PermissionStatus, Snooze } from '@/domain/model';
 import { getGlassAmount } from '@/domain/preferredAmounts';
 import { buildReminderPlan, type ReminderPlan } from '@/domain/reminders/plan';
@@ -14,6 +14,7 @@ import {
   selectUnit,
 } from '../selectors';
 import type { AppState } from '../state';
+import { hasDayChanged } from '../today';
 import { createNotificationRequests } from './notificationRequests';
 import { reconcileNotifications } from './reconcileNotifications';
 
@@ -79,7 +80,7 @@ async function runSync(runtime: Runtime): Promise<void> {
     reminders,
     snoozes,
     quietHours: getQuietHours(state.settings),
-    isPausedToday: state.today === toDayKey(now) && selectIsPausedToday(state),
+    isPausedToday: !hasDayChanged(runtime) && selectIsPausedToday(state),
     now,
   });
   const requests = isPermitted
