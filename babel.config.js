@@ -1,5 +1,6 @@
+const isProjectSource = (filename) => !filename.includes('node_modules');
+
 module.exports = {
-  presets: ['babel-preset-expo'],
-  // Jest runs CommonJS, where a native `import()` is unavailable.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
+  // Metro compiles no library with the React Compiler, and `sources` makes Jest do the same.
+  presets: [['babel-preset-expo', { 'react-compiler': { sources: isProjectSource } }]],
 };

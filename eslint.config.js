@@ -3,15 +3,28 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 /** Each layer may import only from itself and from the layers listed before it. */
-const LAYERS = ['src/domain', 'src/services', 'src/store', 'src/features', 'app'];
+const LAYERS = [
+  'src/utils',
+  'src/domain',
+  'src/services',
+  'src/store',
+  'src/queries',
+  'src/features',
+  'src/screens',
+  'src/shell',
+  'app',
+];
 const UNSHIPPED_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];
 
 const importZones = [
   ...LAYERS.slice(0, -1).map((layer, index) => ({ target: layer, from: LAYERS.slice(index + 1) })),
-  { target: ['src/domain', 'src/services', 'src/store'], from: ['src/components', 'src/theme'] },
+  {
+    target: LAYERS.slice(0, LAYERS.indexOf('src/features')),
+    from: ['src/components', 'src/theme'],
+  },
   { target: ['src/components', 'src/theme'], from: LAYERS },
   { target: ['src', 'app'], from: 'platform' },
-  { target: 'platform', from: ['src/store', 'src/features', 'app'] },
+  { target: 'platform', from: LAYERS.slice(LAYERS.indexOf('src/store')) },
   { target: ['index.tsx', 'src', 'app', 'platform'], from: UNSHIPPED_DIRECTORIES },
 ];
 
@@ -60,7 +73,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['{app,platform,src/components,src/features}/**'],
+    files: ['{app,platform,src/components,src/features,src/screens,src/shell}/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

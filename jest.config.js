@@ -11,6 +11,13 @@ function createPhoneProject(platform) {
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     testMatch: ['<rootDir>/test/{screens,platform}/**/*.test.{ts,tsx}'],
     moduleNameMapper,
+    // Metro passes the same caller, so the tests run the React Compiler's output.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: expoPreset.transformIgnorePatterns,
     setupFiles: ['<rootDir>/test/support/nativeMocks.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],

@@ -1,1 +1,1 @@
-export { ReminderFormScreen as default } from '@/features/reminders/form/ReminderFormScreen';
+export { ReminderFormScreen as default } from '@/screens/reminderForm/ReminderFormScreen';

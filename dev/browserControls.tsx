@@ -1,5 +1,5 @@
 import { type CSSProperties, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import type { Controls, PickerProps } from '@/components/controls';
 import { usePalette } from '@/theme/styles';
 import './preview.css';
@@ -51,14 +51,10 @@ function BrowserPicker({
   );
 }
 
-/** The sheet library's own input throws on blur in a browser. */
-function BrowserSheetTextInput(props: TextInputProps): ReactNode {
-  return <TextInput {...props} />;
-}
-
 export const BROWSER_CONTROLS: Controls = {
   Picker: BrowserPicker,
-  SheetTextInput: BrowserSheetTextInput,
+  // The sheet library's own input throws on blur in a browser.
+  SheetTextInput: TextInput,
   moveAccessibilityFocus(hostInstance) {
     const element = hostInstance as unknown as HTMLElement;
     element.tabIndex = -1;

@@ -1,11 +1,12 @@
 import { registerRootComponent } from 'expo';
-import { type ReactNode, startTransition } from 'react';
+import type { ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
-import { createApp } from '@/features/shell/createApp';
+import { createApp } from '@/shell/createApp';
 import { createRepository } from '../platform/database/repository';
 import { BROWSER_CONTROLS } from './browserControls';
 import { createBrowserDatabase } from './browserDatabase';
 import { createBrowserDevice } from './browserDevice';
+import { BROWSER_LOGGER } from './browserLogger';
 import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
@@ -15,7 +16,12 @@ const scheduler = createBrowserScheduler();
 const handles = createDevHandles(database, scheduler);
 
 const App = createApp(
-  { repository: createRepository(database), scheduler, device: createBrowserDevice() },
+  {
+    repository: createRepository(database),
+    scheduler,
+    device: createBrowserDevice(),
+    logger: BROWSER_LOGGER,
+  },
   BROWSER_CONTROLS,
 );
 
@@ -36,5 +42,4 @@ function Preview(): ReactNode {
 
 // Detaches hidden tabs, which is the default on phones.
 enableScreens();
-// A transition yields while it renders, so SQLite's worker can make progress meanwhile.
-startTransition(() => registerRootComponent(Preview));
+registerRootComponent(Preview);

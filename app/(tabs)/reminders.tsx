@@ -1,1 +1,1 @@
-export { RemindersScreen as default } from '@/features/reminders/RemindersScreen';
+export { RemindersScreen as default } from '@/screens/reminders/RemindersScreen';

@@ -1,13 +1,15 @@
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/utils/taskQueue';
 import { RepositoryOpenError } from '@/services/repository';
 import { runInTransaction, type SqlConnection, type SqlValue } from './connection';
 import { migrateDatabase } from './migrations';
 
-/** One connection behind one queue: overlapping transactions on a connection corrupt each other. */
+/**
+ * One connection behind one queue. Overlapping transactions corrupt each other, and overlapping
+ * reads race in the shared object registry of Expo's Android runtime.
+ */
 export interface Database {
   open(): Promise<void>;
   waitUntilIdle(): Promise<void>;
-  /** Reads may overlap each other, but never a write. */
   queryRows<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
   /** For statements that always return a row, such as aggregates. */
   queryRow<Row>(sql: string, parameters?: SqlValue[]): Promise<Row>;
@@ -53,11 +55,11 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   function runExclusive<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T> {
-    return queue.runExclusive(() => task(getConnection()));
+    return queue.enqueue(() => task(getConnection()));
   }
 
   function queryRows<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
-    return queue.runShared(() =>
+    return queue.enqueue(() =>
       getConnection().getAllAsync<Row>(sql, parameters).catch(throwReadError),
     );
   }
@@ -75,7 +77,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   }
 
   return {
-    open: () => queue.runExclusive(openDatabase),
+    open: () => queue.enqueue(openDatabase),
     waitUntilIdle: queue.waitUntilIdle,
     queryRows,
     queryRow,

@@ -6,7 +6,7 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/utils/taskQueue';
 import type { NotificationActionHandler } from '@/services/reminderScheduler';
 import { parseAction } from './actions';
 import { defineBackgroundTask } from './backgroundTask';
@@ -22,7 +22,7 @@ export function subscribeToResponses(handler: NotificationActionHandler): void {
     if (Platform.OS === 'android' && action.kind !== 'open') {
       dismissNotificationAsync(response.notification.request.identifier).catch(() => undefined);
     }
-    return queue.runExclusive(() => handler(action));
+    return queue.enqueue(() => handler(action));
   }
 
   defineBackgroundTask(handleResponse);

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue } from '@/utils/taskQueue';
 
 /** Runs `step` unless a step with the same `key` has succeeded. A failed step can run again. */
 export type RunSetupStep = (key: string, step: () => Promise<unknown>) => Promise<void>;
@@ -9,7 +9,7 @@ export function createSetupRunner(): RunSetupStep {
   const completedKeys = new Set<string>();
 
   return (key, step) =>
-    queue.runExclusive(async () => {
+    queue.enqueue(async () => {
       if (completedKeys.has(key)) return;
       await step();
       completedKeys.add(key);

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 import { Icon } from './Icon';
-import type { ChoiceProps, Option } from './Segments';
+import type { ChoiceProps, Option } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -9,7 +9,7 @@ export interface AmountLimits {
   steps: Record<Unit, number>;
 }
 
-export const DRINK_LIMITS: AmountLimits = { minMl: 10, maxMl: 5000, steps: { ml: 10, oz: 0.5 } };
+export const ENTRY_LIMITS: AmountLimits = { minMl: 10, maxMl: 5000, steps: { ml: 10, oz: 0.5 } };
 export const GOAL_LIMITS: AmountLimits = { minMl: 500, maxMl: 6000, steps: { ml: 50, oz: 2 } };
 
 export const UNIT_LABELS: Record<Unit, string> = { ml: 'ml', oz: 'fl oz' };

@@ -3,7 +3,7 @@ import {
   type AmountFormat,
   convertFromMl,
   convertToMl,
-  DRINK_LIMITS,
+  ENTRY_LIMITS,
   formatAmount,
 } from './amounts';
 import { createId } from './ids';
@@ -36,7 +36,7 @@ export function validateQuickAmount(
   otherAmountsMl: readonly number[],
   format: AmountFormat,
 ): Validation<ParsedAmount> {
-  const result = validateAmountDraft(draft, DRINK_LIMITS, format);
+  const result = validateAmountDraft(draft, ENTRY_LIMITS, format);
   if (!result.isValid) return result;
 
   const { amountMl } = result.value;

@@ -1,4 +1,5 @@
 import type { Device } from './device';
+import type { Logger } from './logger';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { Repository } from './repository';
 
@@ -7,4 +8,5 @@ export interface Services {
   repository: Repository;
   scheduler: ReminderScheduler;
   device: Device;
+  logger: Logger;
 }

@@ -18,7 +18,7 @@ const DELETE_ERROR = 'Couldn’t delete that drink. Please try again.';
 const UNDO_ERROR = 'Couldn’t undo that. Please try again.';
 
 /** `loggedAt` defaults to the current time. Returns whether the drink was stored. */
-export async function logDrink(
+export async function addEntry(
   runtime: Runtime,
   amountMl: number,
   loggedAt?: Timestamp,
@@ -36,7 +36,7 @@ export function confirmLoggedDrink(runtime: Runtime, entry: WaterEntry): void {
   announceProgress(runtime, 'Drink added');
 }
 
-export async function updateDrink(
+export async function updateEntry(
   runtime: Runtime,
   original: WaterEntry,
   values: EntryValues,
@@ -56,7 +56,7 @@ export async function updateDrink(
   return isStored;
 }
 
-export async function deleteDrink(runtime: Runtime, entry: WaterEntry): Promise<boolean> {
+export async function deleteEntry(runtime: Runtime, entry: WaterEntry): Promise<boolean> {
   const deletedRows = await deleteEntries(runtime, [entry], DELETE_ERROR);
   if (!deletedRows) return false;
 

@@ -1,5 +1,5 @@
 import { toDayKey } from '@/domain/days';
-import { reportFatalReadError } from './readFailures';
+import { reportReadError } from './readFailures';
 import type { Runtime } from './runtime';
 import { readAmountUsage, refreshToday } from './today';
 
@@ -26,6 +26,7 @@ export async function loadStoredData(runtime: Runtime): Promise<void> {
     // Counting the streak takes longer as it grows, so launch does not wait for it.
     void refreshToday(runtime);
   } catch (error) {
-    if (!reportFatalReadError(runtime, error)) store.setState({ loadStatus: 'unavailable' });
+    if (!reportReadError(runtime, 'loadStoredData', error))
+      store.setState({ loadStatus: 'unavailable' });
   }
 }

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toDayKey } from '@/domain/days';
-import { createTaskQueue, type TaskQueue } from '@/domain/taskQueue';
+import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 import type { Services } from '@/services/services';
 import { type AppState, createInitialState } from './state';
 

@@ -3,7 +3,7 @@ import type { DayKey } from '@/domain/model';
 import { type AmountUsage, USAGE_WINDOW_DAYS } from '@/domain/preferredAmounts';
 import type { Repository } from '@/services/repository';
 import { showMessage } from './notices';
-import { reportFatalReadError } from './readFailures';
+import { reportReadError } from './readFailures';
 import type { Runtime } from './runtime';
 
 export function readAmountUsage(repository: Repository, today: DayKey): Promise<AmountUsage[]> {
@@ -33,7 +33,7 @@ export async function refreshToday(runtime: Runtime): Promise<void> {
       storedTodayEntries: newDayEntries ?? state.storedTodayEntries,
     }));
   } catch (error) {
-    if (reportFatalReadError(runtime, error)) return;
+    if (reportReadError(runtime, 'refreshToday', error)) return;
     showMessage(runtime, 'error', 'Couldn’t read your latest drinks.');
   }
 }

@@ -21,3 +21,15 @@ export function injectFaults(
     closeAsync: () => connection.closeAsync(),
   };
 }
+
+/** Wraps `connection` so that each write statement first waits for `getDelayMs()`. */
+export function delayWrites(connection: SqlConnection, getDelayMs: () => number): SqlConnection {
+  return {
+    ...connection,
+    async runAsync(sql, parameters) {
+      const delayMs = getDelayMs();
+      if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+      return connection.runAsync(sql, parameters);
+    },
+  };
+}

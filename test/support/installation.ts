@@ -1,7 +1,7 @@
 import { createDatabase } from '../../platform/database/database';
 import { createRepository } from '../../platform/database/repository';
 import { readContents, replaceContents } from '../standIns/databaseContents';
-import { injectFaults, isWriteStatement } from '../standIns/faultyConnection';
+import { delayWrites, injectFaults, isWriteStatement } from '../standIns/faultyConnection';
 import { createMemoryScheduler } from '../standIns/memoryScheduler';
 import { connectToFile, createSqliteFile } from '../standIns/sqlJsConnection';
 import { createTestDevice } from '../standIns/testDevice';
@@ -20,6 +20,8 @@ export async function createInstallation({
   const file = await createSqliteFile();
   const scheduler = createMemoryScheduler({ permission });
   const device = createTestDevice(locale);
+  const logger = { logError: jest.fn() };
+  let writeDelayMs = 0;
   const shouldStatementFail = jest.fn(() => false);
 
   const directDatabase = createDatabase(async () => connectToFile(file));
@@ -30,6 +32,7 @@ export async function createInstallation({
     file,
     scheduler,
     device,
+    logger,
     shouldStatementFail,
     readContents: () => readContents(directDatabase),
     queryRows: directDatabase.queryRows,
@@ -38,12 +41,17 @@ export async function createInstallation({
       shouldStatementFail.mockImplementation((sql) => areFailing && isWriteStatement(sql));
     },
 
+    /** Each write statement then takes this long on the fake clock. */
+    setWriteDelay(delayMs) {
+      writeDelayMs = delayMs;
+    },
+
     /** The services for one run of the app. */
     createServices() {
       const database = createDatabase(async () =>
-        injectFaults(connectToFile(file), shouldStatementFail),
+        delayWrites(injectFaults(connectToFile(file), shouldStatementFail), () => writeDelayMs),
       );
-      return { repository: createRepository(database), scheduler, device };
+      return { repository: createRepository(database), scheduler, device, logger };
     },
   };
 }

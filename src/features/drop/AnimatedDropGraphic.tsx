@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { DropGraphic } from './DropGraphic';
@@ -12,17 +12,14 @@ interface AnimatedDropGraphicProps {
   height: number;
 }
 
-export const AnimatedDropGraphic = memo(function AnimatedDropGraphic({
-  motion,
-  height,
-}: AnimatedDropGraphicProps): ReactNode {
+export function AnimatedDropGraphic({ motion, height }: AnimatedDropGraphicProps): ReactNode {
   return (
     <DropGraphic
       height={height}
       renderWave={(shape, fill) => <Wave motion={motion} shape={shape} fill={fill} />}
     />
   );
-});
+}
 
 interface WaveProps {
   motion: WaterMotion;

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -24,14 +24,11 @@ interface GoalCelebrationProps {
 }
 
 /** Plays once when `isMet` becomes true, but not for a goal that was already met on mount. */
-export const GoalCelebration = memo(function GoalCelebration({
-  isMet,
-  size,
-}: GoalCelebrationProps): ReactNode {
+export function GoalCelebration({ isMet, size }: GoalCelebrationProps): ReactNode {
   const [hasBeenUnmet, setHasBeenUnmet] = useState(!isMet);
   if (!isMet && !hasBeenUnmet) setHasBeenUnmet(true);
   return isMet && hasBeenUnmet ? <ParticleBurst size={size} /> : null;
-});
+}
 
 function ParticleBurst({ size }: { size: number }): ReactNode {
   const palette = usePalette();

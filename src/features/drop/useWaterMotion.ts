@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   Easing,
   type SharedValue,
@@ -43,5 +43,5 @@ export function useWaterMotion(fraction: number, initialFraction = fraction): Wa
     );
   }, [fraction, level, phase, turbulence]);
 
-  return useMemo(() => ({ level, phase, turbulence }), [level, phase, turbulence]);
+  return { level, phase, turbulence };
 }

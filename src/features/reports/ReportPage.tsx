@@ -4,7 +4,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Page } from '@/components/Page';
 import { PageTitle } from '@/components/PageTitle';
-import { Segments } from '@/components/Segments';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import type { PeriodKind } from '@/domain/periods';
 import { TodayButton } from './TodayButton';
 import type { PeriodSelection } from './usePeriodSelection';
@@ -46,7 +46,7 @@ export function ReportPage<Kind extends PeriodKind>({
         title={title}
         trailing={isAwayFromToday && <TodayButton onPress={() => selectDay(request.today)} />}
       />
-      <Segments
+      <SegmentedControl
         label="Period"
         options={kinds.map((value) => ({ value, label: KIND_LABELS[value] }))}
         value={request.kind}

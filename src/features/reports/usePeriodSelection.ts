@@ -1,9 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { PagerArrows } from '@/components/Pager';
 import type { DayKey, DayRange } from '@/domain/model';
 import { type CalendarUnit, clampDay, type PeriodKind, shiftByUnit } from '@/domain/periods';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
-import type { ReportRequest } from '@/store/reports';
+import type { ReportRequest } from '@/queries/reports';
 
 export interface PeriodSelection<Kind extends PeriodKind> {
   request: ReportRequest<Kind>;
@@ -23,17 +23,10 @@ export function usePeriodSelection<Kind extends PeriodKind>(
   const [pickedDay, setPickedDay] = useState<DayKey | null>(null);
   const selectedDay = pickedDay ?? today;
 
-  const request = useMemo(
-    () => ({ kind, selectedDay, today, weekStart }),
-    [kind, selectedDay, today, weekStart],
-  );
-  const selectDay = useCallback(
-    (dayKey: DayKey) => setPickedDay(dayKey === today ? null : dayKey),
-    [today],
-  );
+  const selectDay = (dayKey: DayKey): void => setPickedDay(dayKey === today ? null : dayKey);
 
   return {
-    request,
+    request: { kind, selectedDay, today, weekStart },
     selectKind,
     selectDay,
     createArrows: (unit, range, limits) => ({

@@ -32,7 +32,7 @@ export function watchReminderInputs(runtime: Runtime): void {
 /** Makes the system's pending notifications match the plan. Runs never overlap or reject. */
 export function syncReminders(runtime: Runtime): Promise<void> {
   const { store } = runtime;
-  return runtime.reminderSyncQueue.runExclusive(async () => {
+  return runtime.reminderSyncQueue.enqueue(async () => {
     if (!store.getState().profile) return;
     try {
       await runSync(runtime);

@@ -1,7 +1,7 @@
 // Import this before the app, so that the app's modules receive these mocks.
 
 // Jest has no `require.context`.
-jest.mock('@/features/shell/routes', () => {
+jest.mock('@/shell/routes', () => {
   const { getMockContext } = jest.requireActual('expo-router/testing-library');
   // That import mocks Reanimated with a version whose shared values do not survive a render.
   jest.dontMock('react-native-reanimated');

@@ -21,6 +21,7 @@ function launchWithConnection(openConnection) {
     repository: createRepository(createDatabase(openConnection)),
     scheduler: createMemoryScheduler(),
     device: createTestDevice(),
+    logger: { logError: jest.fn() },
   };
   return launchRuntime({ createServices: () => services });
 }

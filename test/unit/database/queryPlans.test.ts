@@ -1,5 +1,5 @@
 import { loadStoredData } from '@/store/loading';
-import { readBestStreak, readHistoryReport, readStatsReport } from '@/store/reports';
+import { readBestStreak, readHistoryReport, readStatsReport } from '@/queries/reports';
 import { launchApp } from '../store/launchApp';
 
 const TODAY = '2027-01-21';

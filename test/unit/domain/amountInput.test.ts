@@ -1,9 +1,9 @@
 import { createAmountDraft, stepAmountDraft, validateAmountDraft } from '@/domain/amountInput';
-import { DRINK_LIMITS, GOAL_LIMITS } from '@/domain/amounts';
+import { ENTRY_LIMITS, GOAL_LIMITS } from '@/domain/amounts';
 import cases from '../../cases/amounts.json';
 import { GERMAN_ML, GERMAN_OZ, ML, OZ } from './formats';
 
-function validateText(text, format, limits = DRINK_LIMITS) {
+function validateText(text, format, limits = ENTRY_LIMITS) {
   return validateAmountDraft({ text, exactMl: null }, limits, format);
 }
 
@@ -94,9 +94,9 @@ describe('typed text', () => {
 });
 
 describe.each([
-  ['10', '5000', 'ml', DRINK_LIMITS, ML],
-  ['0.4', '169.0', 'fl oz', DRINK_LIMITS, OZ],
-  ['0,4', '169,0', 'fl oz', DRINK_LIMITS, GERMAN_OZ],
+  ['10', '5000', 'ml', ENTRY_LIMITS, ML],
+  ['0.4', '169.0', 'fl oz', ENTRY_LIMITS, OZ],
+  ['0,4', '169,0', 'fl oz', ENTRY_LIMITS, GERMAN_OZ],
   ['500', '6000', 'ml', GOAL_LIMITS, ML],
   ['16.9', '202.9', 'fl oz', GOAL_LIMITS, OZ],
 ])('the range %s–%s %s', (min, max, unitLabel, limits, format) => {
@@ -110,7 +110,7 @@ describe.each([
 });
 
 test.each([10, 250, 5000])('an unedited fl oz field keeps its stored %i ml', (amountMl) => {
-  const result = validateAmountDraft(createAmountDraft(amountMl, OZ), DRINK_LIMITS, OZ);
+  const result = validateAmountDraft(createAmountDraft(amountMl, OZ), ENTRY_LIMITS, OZ);
 
   expect(result.value).toEqual({ amountMl, typedOz: null });
 });
@@ -125,13 +125,13 @@ describe('stepping', () => {
     ['8,5', 0.5, '9,0', GERMAN_OZ],
     ['0.5', -0.5, '0.4', OZ],
   ])('%j by %d gives %j', (text, delta, expected, format) => {
-    expect(stepAmountDraft({ text, exactMl: null }, delta, DRINK_LIMITS, format).text).toBe(
+    expect(stepAmountDraft({ text, exactMl: null }, delta, ENTRY_LIMITS, format).text).toBe(
       expected,
     );
   });
 
   test('discards the exact value', () => {
-    const stepped = stepAmountDraft(createAmountDraft(250, OZ), 0.5, DRINK_LIMITS, OZ);
+    const stepped = stepAmountDraft(createAmountDraft(250, OZ), 0.5, ENTRY_LIMITS, OZ);
 
     expect(stepped).toEqual({ text: '9.0', exactMl: null });
   });
@@ -142,6 +142,6 @@ describe('stepping', () => {
   ])('leaves a stored %i ml at its limit', (amountMl, delta) => {
     const draft = createAmountDraft(amountMl, OZ);
 
-    expect(stepAmountDraft(draft, delta, DRINK_LIMITS, OZ)).toEqual(draft);
+    expect(stepAmountDraft(draft, delta, ENTRY_LIMITS, OZ)).toEqual(draft);
   });
 });

@@ -1,4 +1,4 @@
-import { deleteDrink, updateDrink } from '@/store/entries';
+import { deleteEntry, updateEntry } from '@/store/entries';
 import { DEFAULT_NOW } from '../../support/clock';
 import { buildEntry } from '../../support/records';
 import { launchApp } from './launchApp';
@@ -11,33 +11,33 @@ beforeEach(async () => {
 });
 
 test('editing the amount changes only amountMl and updatedAt', async () => {
-  await updateDrink(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 });
+  await updateEntry(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 });
 
   expect(await app.readEntries()).toEqual([{ ...ENTRY, amountMl: 400, updatedAt: DEFAULT_NOW }]);
 });
 
 test('saving unchanged values leaves the row unchanged', async () => {
-  await updateDrink(app.runtime, ENTRY, ENTRY);
+  await updateEntry(app.runtime, ENTRY, ENTRY);
 
   expect(await app.readEntries()).toEqual([ENTRY]);
 });
 
 test('moving an entry to another day removes it from today', async () => {
-  await updateDrink(app.runtime, ENTRY, { ...ENTRY, loggedAt: '2027-01-20T09:00:00.000+01:00' });
+  await updateEntry(app.runtime, ENTRY, { ...ENTRY, loggedAt: '2027-01-20T09:00:00.000+01:00' });
 
   expect(app.getTodayTotal()).toBe(0);
 });
 
 test('editing a deleted entry does not recreate it', async () => {
-  await deleteDrink(app.runtime, ENTRY);
+  await deleteEntry(app.runtime, ENTRY);
 
-  expect(await updateDrink(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 })).toBe(false);
+  expect(await updateEntry(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 })).toBe(false);
   expect(app.getTodayTotal()).toBe(0);
 });
 
 test.each([
-  ['edit', 400, () => updateDrink(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 })],
-  ['delete', 0, () => deleteDrink(app.runtime, ENTRY)],
+  ['edit', 400, () => updateEntry(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 })],
+  ['delete', 0, () => deleteEntry(app.runtime, ENTRY)],
 ])('a failed %s is shown and then rolled back', async (_, optimisticTotalMl, runAction) => {
   app.setWritesFailing(true);
 

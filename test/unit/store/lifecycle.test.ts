@@ -1,4 +1,4 @@
-import { logDrink } from '@/store/entries';
+import { addEntry } from '@/store/entries';
 import { selectCurrentStreak } from '@/store/selectors';
 import { AMERICAN_LOCALE } from '../../standIns/testDevice';
 import { flushPromises, setNow, setTimeZone } from '../../support/clock';
@@ -39,7 +39,7 @@ describe('a new day', () => {
   test('is loaded by a write that precedes the timer', async () => {
     setNow(NEXT_MORNING);
 
-    await logDrink(app.runtime, 250);
+    await addEntry(app.runtime, 250);
     await flushPromises();
 
     expect(app.getTodayTotal()).toBe(250);
@@ -48,7 +48,7 @@ describe('a new day', () => {
   test('is the one announced by a write that precedes the timer', async () => {
     setNow(NEXT_MORNING);
 
-    await logDrink(app.runtime, 250);
+    await addEntry(app.runtime, 250);
 
     expect(app.device.announceMessage).toHaveBeenCalledWith(
       'Drink added. 250 ml of 2000 ml today.',
@@ -78,7 +78,7 @@ test('after a zone change, old entries are unchanged and new ones use the new zo
   setTimeZone('Asia/Tokyo');
   await app.resume();
 
-  await logDrink(app.runtime, 250);
+  await addEntry(app.runtime, 250);
 
   const newEntry = { loggedAt: '2027-01-22T07:58:30.000+09:00', dayKey: '2027-01-22' };
   expect(await app.readEntries()).toMatchObject([ENTRY, newEntry]);
@@ -102,7 +102,7 @@ describe('the restart for a stale time zone', () => {
   });
 
   function startFiveWrites() {
-    for (let index = 0; index < 5; index++) void logDrink(app.runtime, 250);
+    for (let index = 0; index < 5; index++) void addEntry(app.runtime, 250);
   }
 
   test('waits for earlier writes', async () => {

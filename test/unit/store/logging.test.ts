@@ -1,4 +1,4 @@
-import { logDrink } from '@/store/entries';
+import { addEntry } from '@/store/entries';
 import { selectCurrentStreak } from '@/store/selectors';
 import { DEFAULT_NOW, flushPromises } from '../../support/clock';
 import { buildEntry } from '../../support/records';
@@ -7,7 +7,7 @@ import { launchApp } from './launchApp';
 test('a drink counts toward the total before its write completes', async () => {
   const app = await launchApp();
 
-  const write = logDrink(app.runtime, 250);
+  const write = addEntry(app.runtime, 250);
 
   expect(app.getTodayTotal()).toBe(250);
   await write;
@@ -16,7 +16,7 @@ test('a drink counts toward the total before its write completes', async () => {
 test('a drink is stored with the local time and its offset', async () => {
   const app = await launchApp();
 
-  await logDrink(app.runtime, 250);
+  await addEntry(app.runtime, 250);
 
   expect(await app.readEntries()).toMatchObject([
     { amountMl: 250, loggedAt: DEFAULT_NOW, dayKey: '2027-01-21' },
@@ -28,7 +28,7 @@ test('a failed write removes only its own drink from the total', async () => {
   app.shouldStatementFail.mockReturnValueOnce(false).mockReturnValueOnce(true);
 
   const results = await Promise.all(
-    [150, 250, 500].map((amountMl) => logDrink(app.runtime, amountMl)),
+    [150, 250, 500].map((amountMl) => addEntry(app.runtime, amountMl)),
   );
 
   expect(results).toEqual([true, false, true]);
@@ -36,20 +36,20 @@ test('a failed write removes only its own drink from the total', async () => {
 });
 
 describe('40 overlapping taps', () => {
-  const logDrinks = (app) =>
-    Promise.all(Array.from({ length: 40 }, () => logDrink(app.runtime, 150)));
+  const addEntries = (app) =>
+    Promise.all(Array.from({ length: 40 }, () => addEntry(app.runtime, 150)));
 
   test('store 40 rows', async () => {
     const app = await launchApp();
 
-    await logDrinks(app);
+    await addEntries(app);
 
     expect(await app.readEntries()).toHaveLength(40);
   });
 
   test('keep the total constant while their writes complete', async () => {
     const app = await launchApp();
-    const writes = logDrinks(app);
+    const writes = addEntries(app);
     const totals = new Set();
     app.runtime.store.subscribe(() => totals.add(app.getTodayTotal()));
 
@@ -63,7 +63,7 @@ describe('40 overlapping taps', () => {
 test('each tap plays a haptic at once, and the one that reaches the goal plays success', async () => {
   const app = await launchApp();
 
-  const writes = [1900, 100, 100].map((amountMl) => logDrink(app.runtime, amountMl));
+  const writes = [1900, 100, 100].map((amountMl) => addEntry(app.runtime, amountMl));
 
   expect(app.device.playHaptic.mock.calls.flat()).toEqual(['tap', 'success', 'tap']);
   await Promise.all(writes);
@@ -75,7 +75,7 @@ test.each([
 ])('a drink of %i ml is announced with the new total', async (amountMl, expected) => {
   const app = await launchApp();
 
-  await logDrink(app.runtime, amountMl);
+  await addEntry(app.runtime, amountMl);
 
   expect(app.device.announceMessage.mock.calls).toEqual([[expected]]);
 });
@@ -83,7 +83,7 @@ test.each([
 test('a drink added to an empty past day joins the streak', async () => {
   const app = await launchApp({ entries: [buildEntry(2000, '2027-01-19T09:00:00.000+01:00')] });
 
-  await logDrink(app.runtime, 2000, '2027-01-20T09:00:00.000+01:00');
+  await addEntry(app.runtime, 2000, '2027-01-20T09:00:00.000+01:00');
   await flushPromises();
 
   expect(selectCurrentStreak(app.getState())).toBe(2);
@@ -99,7 +99,7 @@ test('amount usage covers 30 days, most logged first and then most recent', asyn
     ],
   });
 
-  await logDrink(app.runtime, 330);
+  await addEntry(app.runtime, 330);
   await flushPromises();
 
   expect(app.getState().amountUsage.map(({ amountMl }) => amountMl)).toEqual([420, 330, 600]);

@@ -1,4 +1,4 @@
-import { deleteDrink, logDrink } from '@/store/entries';
+import { deleteEntry, addEntry } from '@/store/entries';
 import { buildEntry } from '../../support/records';
 import { launchApp } from './launchApp';
 
@@ -14,7 +14,7 @@ const listKinds = () => app.getState().notices.map(({ kind }) => kind);
 const listDeletedEntries = () => app.listNotices('deleted').map(({ entry }) => entry);
 
 test('a drink is confirmed only once it is stored', async () => {
-  const write = logDrink(app.runtime, 150);
+  const write = addEntry(app.runtime, 150);
   expect(listKinds()).toEqual([]);
 
   await write;
@@ -22,9 +22,9 @@ test('a drink is confirmed only once it is stored', async () => {
 });
 
 test('drinks merge into one notice that expires 5 s after the last', async () => {
-  await logDrink(app.runtime, 150);
+  await addEntry(app.runtime, 150);
   await jest.advanceTimersByTimeAsync(4000);
-  await logDrink(app.runtime, 500);
+  await addEntry(app.runtime, 500);
 
   await jest.advanceTimersByTimeAsync(4999);
   expect(app.listNotices('logged')).toMatchObject([
@@ -35,10 +35,10 @@ test('drinks merge into one notice that expires 5 s after the last', async () =>
 });
 
 test('each delete keeps its own 5 s when another delete and a drink follow', async () => {
-  await deleteDrink(app.runtime, FIRST_ENTRY);
+  await deleteEntry(app.runtime, FIRST_ENTRY);
   await jest.advanceTimersByTimeAsync(3000);
-  await deleteDrink(app.runtime, SECOND_ENTRY);
-  await logDrink(app.runtime, 150);
+  await deleteEntry(app.runtime, SECOND_ENTRY);
+  await addEntry(app.runtime, 150);
 
   await jest.advanceTimersByTimeAsync(1999);
   expect(listDeletedEntries()).toEqual([FIRST_ENTRY, SECOND_ENTRY]);
@@ -50,18 +50,18 @@ test('each delete keeps its own 5 s when another delete and a drink follow', asy
 
 test('later notices do not displace an error', async () => {
   app.shouldStatementFail.mockReturnValueOnce(true);
-  await logDrink(app.runtime, 150);
+  await addEntry(app.runtime, 150);
 
-  await logDrink(app.runtime, 150);
-  await deleteDrink(app.runtime, FIRST_ENTRY);
+  await addEntry(app.runtime, 150);
+  await deleteEntry(app.runtime, FIRST_ENTRY);
 
   expect(listKinds()).toEqual(['error', 'logged', 'deleted']);
 });
 
 test('deleting a drink that was just logged removes its confirmation', async () => {
-  await logDrink(app.runtime, 150);
+  await addEntry(app.runtime, 150);
 
-  await deleteDrink(app.runtime, app.listNotices('logged')[0].entries[0]);
+  await deleteEntry(app.runtime, app.listNotices('logged')[0].entries[0]);
 
   expect(listKinds()).toEqual(['deleted']);
 });

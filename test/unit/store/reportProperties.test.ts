@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { readBestStreak, readStatsReport } from '@/store/reports';
+import { readBestStreak, readStatsReport } from '@/queries/reports';
 import { selectCurrentStreak } from '@/store/selectors';
 import { setNow, setTimeZone } from '../../support/clock';
 import { createInstallation } from '../../support/installation';

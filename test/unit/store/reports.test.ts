@@ -1,5 +1,5 @@
 import { findBusiestHour, getDailyAverage } from '@/domain/statistics';
-import { readBestStreak, readHistoryReport, readStatsReport } from '@/store/reports';
+import { readBestStreak, readHistoryReport, readStatsReport } from '@/queries/reports';
 import { selectCurrentStreak } from '@/store/selectors';
 import cases from '../../cases/statistics.json';
 import { setNow } from '../../support/clock';

@@ -1,4 +1,4 @@
-import { deleteDrink, logDrink, undoNotice, updateDrink } from '@/store/entries';
+import { deleteEntry, addEntry, undoNotice, updateEntry } from '@/store/entries';
 import { selectTodayEntries } from '@/store/selectors';
 import { buildEntry } from '../../support/records';
 import { launchApp } from './launchApp';
@@ -23,7 +23,7 @@ function findDisplayedEntry(amountMl) {
 
 describe('undoing a delete', () => {
   test('restores the exact row', async () => {
-    await deleteDrink(app.runtime, ENTRY);
+    await deleteEntry(app.runtime, ENTRY);
     await jest.advanceTimersByTimeAsync(4999);
 
     await pressUndo('deleted');
@@ -33,8 +33,8 @@ describe('undoing a delete', () => {
 
   test('restores the stored row, not a displayed edit whose write failed', async () => {
     app.shouldStatementFail.mockReturnValueOnce(true);
-    const edit = updateDrink(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 });
-    await Promise.all([edit, deleteDrink(app.runtime, findDisplayedEntry(400))]);
+    const edit = updateEntry(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 });
+    await Promise.all([edit, deleteEntry(app.runtime, findDisplayedEntry(400))]);
 
     await pressUndo('deleted');
 
@@ -43,15 +43,15 @@ describe('undoing a delete', () => {
 
   test('is not offered for a displayed drink whose write failed', async () => {
     app.shouldStatementFail.mockReturnValueOnce(true);
-    const write = logDrink(app.runtime, 500);
+    const write = addEntry(app.runtime, 500);
 
-    await Promise.all([write, deleteDrink(app.runtime, findDisplayedEntry(500))]);
+    await Promise.all([write, deleteEntry(app.runtime, findDisplayedEntry(500))]);
 
     expect(app.listNotices('deleted')).toEqual([]);
   });
 
   test('acts once on a double press', async () => {
-    await deleteDrink(app.runtime, ENTRY);
+    await deleteEntry(app.runtime, ENTRY);
     const [notice] = app.listNotices('deleted');
 
     await Promise.all([undoNotice(app.runtime, notice), undoNotice(app.runtime, notice)]);
@@ -63,8 +63,8 @@ describe('undoing a delete', () => {
 
 describe('undoing logged drinks', () => {
   beforeEach(async () => {
-    await logDrink(app.runtime, 150);
-    await logDrink(app.runtime, 500);
+    await addEntry(app.runtime, 150);
+    await addEntry(app.runtime, 500);
   });
 
   test('deletes every drink of the notice', async () => {
@@ -75,7 +75,7 @@ describe('undoing logged drinks', () => {
 
   test('keeps a drink that was edited meanwhile', async () => {
     const entry = findDisplayedEntry(500);
-    await updateDrink(app.runtime, entry, { ...entry, amountMl: 600 });
+    await updateEntry(app.runtime, entry, { ...entry, amountMl: 600 });
 
     await pressUndo('logged');
 
@@ -84,8 +84,8 @@ describe('undoing logged drinks', () => {
 });
 
 test.each([
-  ['logged', () => logDrink(app.runtime, 500)],
-  ['deleted', () => deleteDrink(app.runtime, ENTRY)],
+  ['logged', () => addEntry(app.runtime, 500)],
+  ['deleted', () => deleteEntry(app.runtime, ENTRY)],
 ])('a failed undo of a %s drink can be retried', async (kind, runAction) => {
   await runAction();
   app.setWritesFailing(true);

@@ -1,4 +1,4 @@
-import { deleteDrink, logDrink, undoNotice, updateDrink } from '@/store/entries';
+import { deleteEntry, addEntry, undoNotice, updateEntry } from '@/store/entries';
 import { completeOnboarding } from '@/store/onboarding';
 import { setDailyGoal, setQuickAmounts, updateProfile, updateSettings } from '@/store/preferences';
 import { addReminder, deleteReminder, updateReminder } from '@/store/reminders/edits';
@@ -31,27 +31,27 @@ const ACTIONS = [
     isOnboarded: false,
     run: (app) => completeOnboarding(app.runtime, buildOnboardingAnswers()),
   },
-  { name: 'logging a drink', write: 'entries.insert', run: (app) => logDrink(app.runtime, 150) },
+  { name: 'logging a drink', write: 'entries.insert', run: (app) => addEntry(app.runtime, 150) },
   {
     name: 'editing a drink',
     write: 'entries.update',
-    run: (app) => updateDrink(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 }),
+    run: (app) => updateEntry(app.runtime, ENTRY, { ...ENTRY, amountMl: 400 }),
   },
   {
     name: 'deleting a drink',
     write: 'entries.delete',
-    run: (app) => deleteDrink(app.runtime, ENTRY),
+    run: (app) => deleteEntry(app.runtime, ENTRY),
   },
   {
     name: 'undoing a drink',
     write: 'entries.delete',
-    prepare: (app) => logDrink(app.runtime, 150),
+    prepare: (app) => addEntry(app.runtime, 150),
     run: (app) => undoNotice(app.runtime, app.listNotices('logged')[0]),
   },
   {
     name: 'undoing a delete',
     write: 'entries.insert',
-    prepare: (app) => deleteDrink(app.runtime, ENTRY),
+    prepare: (app) => deleteEntry(app.runtime, ENTRY),
     run: (app) => undoNotice(app.runtime, app.listNotices('deleted')[0]),
   },
   {

@@ -1,5 +1,5 @@
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { deleteDrink, logDrink, undoNotice, updateDrink } from '@/store/entries';
+import { deleteEntry, addEntry, undoNotice, updateEntry } from '@/store/entries';
 import { setDailyGoal, updateProfile } from '@/store/preferences';
 import { buildGoal } from '../../../support/records';
 
@@ -44,7 +44,7 @@ function pressLogButton({ app, model, canRun }, notificationId) {
 export const COMMANDS = {
   logEntry({ app, model, canRun }, { amountMl, minutesAgo }) {
     if (canRun('INSERT')) putEntry(model, amountMl, getTimestamp(minutesAgo));
-    return logDrink(app.runtime, amountMl, getTimestamp(minutesAgo));
+    return addEntry(app.runtime, amountMl, getTimestamp(minutesAgo));
   },
 
   editEntry({ app, model, canRun, visibleEntries }, { index, amountMl, minutesAgo }) {
@@ -54,7 +54,7 @@ export const COMMANDS = {
     if (canRun('UPDATE') && model.entries.has(entry.createdAt)) {
       putEntry(model, amountMl, loggedAt, entry.createdAt);
     }
-    return updateDrink(app.runtime, entry, { amountMl, loggedAt });
+    return updateEntry(app.runtime, entry, { amountMl, loggedAt });
   },
 
   deleteEntry({ app, model, canRun, visibleEntries }, { index }) {
@@ -64,7 +64,7 @@ export const COMMANDS = {
       model.deletedEntries.set(entry.createdAt, model.entries.get(entry.createdAt));
       model.entries.delete(entry.createdAt);
     }
-    return deleteDrink(app.runtime, entry);
+    return deleteEntry(app.runtime, entry);
   },
 
   undoLog({ app, model, canRun }) {

@@ -1,4 +1,4 @@
-import { logDrink } from '@/store/entries';
+import { addEntry } from '@/store/entries';
 import { addReminder, updateReminder } from '@/store/reminders/edits';
 import { requestNotificationPermission } from '@/store/reminders/permission';
 import { syncReminders } from '@/store/reminders/sync';
@@ -65,7 +65,7 @@ describe.each([
 test('a blocked sync does not block a drink', async () => {
   const app = await editWithFault('schedule', 0, blockCall);
 
-  expect(await logDrink(app.runtime, 250)).toBe(true);
+  expect(await addEntry(app.runtime, 250)).toBe(true);
 });
 
 test('notification ids whose write failed are stored by the next sync', async () => {

@@ -1,4 +1,4 @@
-import { deleteDrink, logDrink } from '@/store/entries';
+import { deleteEntry, addEntry } from '@/store/entries';
 import { setDailyGoal, setQuickAmounts, updateProfile, updateSettings } from '@/store/preferences';
 import { updateReminder } from '@/store/reminders/edits';
 import { DEFAULT_NOW, flushPromises, setNow, setTimeZone } from '../../../support/clock';
@@ -24,7 +24,7 @@ test.each([
   ['midnight', () => jest.advanceTimersByTimeAsync(60_000)],
   ['a new first quick amount', (app) => setQuickAmounts(app.runtime, [330])],
   ['a unit change', (app) => updateProfile(app.runtime, { unit: 'oz' })],
-  ['meeting the goal', (app) => logDrink(app.runtime, 2000)],
+  ['meeting the goal', (app) => addEntry(app.runtime, 2000)],
 ])('%s extends the plan to seven days from now', async (_, runTrigger) => {
   const app = await launchApp({ reminders: [REMINDER] });
   setNow('2027-01-21T23:59+01:00');
@@ -38,7 +38,7 @@ test('a drink that leaves the goal unmet causes no sync', async () => {
   const app = await launchApp({ reminders: [REMINDER] });
   const listPending = jest.spyOn(app.scheduler, 'listPending');
 
-  await logDrink(app.runtime, 250);
+  await addEntry(app.runtime, 250);
   await flushPromises();
 
   expect(listPending).not.toHaveBeenCalled();
@@ -71,7 +71,7 @@ describe('pausing when the goal is met', () => {
   ])('with pauseWhenGoalMet=%s, the next firing is %j', async (pauseWhenGoalMet, expected) => {
     const app = await launchApp({ reminders: [REMINDER], settings: { pauseWhenGoalMet } });
 
-    await logDrink(app.runtime, 2000);
+    await addEntry(app.runtime, 2000);
 
     expect((await listFirings(app))[0]).toEqual(expected);
   });
@@ -79,7 +79,7 @@ describe('pausing when the goal is met', () => {
   const entry = buildEntry(2000, DEFAULT_NOW);
 
   test.each([
-    ['the total drops', (runtime) => deleteDrink(runtime, entry)],
+    ['the total drops', (runtime) => deleteEntry(runtime, entry)],
     ['the goal rises', (runtime) => setDailyGoal(runtime, buildGoal(2500))],
     ['it is switched off', (runtime) => updateSettings(runtime, { pauseWhenGoalMet: false })],
   ])('ends when %s', async (_, runAction) => {

@@ -1,1 +1,0 @@
-export const ROUTES = require.context('../../../app', true, /\.tsx$/);

@@ -1,0 +1,51 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { SheetHost } from '@/components/sheet/SheetHost';
+import { useAppState } from '@/store/hooks';
+import { usePalette } from '@/theme/styles';
+import { LoadFailureScreen } from '@/screens/errors/LoadFailureScreen';
+import { Notices } from './Notices';
+
+export function RootLayout(): ReactNode {
+  const loadStatus = useAppState((state) => state.loadStatus);
+  const isLoading = loadStatus === 'loading';
+
+  useEffect(() => {
+    if (!isLoading) hideSplashScreen();
+  }, [isLoading]);
+
+  if (isLoading) return null;
+  if (loadStatus !== 'ready') return <LoadFailureScreen failure={loadStatus} />;
+  return (
+    <>
+      <SheetHost>
+        <RootStack />
+      </SheetHost>
+      <Notices />
+    </>
+  );
+}
+
+function RootStack(): ReactNode {
+  const hasProfile = useAppState((state) => state.profile !== null);
+  const backgroundColor = usePalette().page;
+  // iOS shows the theme's background around pages during a transition.
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: backgroundColor },
+  };
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="reminder" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="(onboarding)/welcome" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export const ROUTES = require.context('../../app', true, /\.tsx$/);
