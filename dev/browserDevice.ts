@@ -9,6 +9,7 @@ export function createBrowserDevice(): Device {
     appVersion: version,
     getLocale: readBrowserLocale,
     playHaptic: () => undefined,
+    getAccessibleTimeout: async (defaultMs) => defaultMs,
     getChangedTimeZone: () => null,
     restartApp: async () => location.reload(),
     openSystemSettings: async () => usePreviewState.setState({ isSystemSettingsOpen: true }),

@@ -1,4 +1,5 @@
 import type { DeviceLocale } from '@/domain/model';
+import { isMonthFirstRegion } from '@/domain/regions';
 import { shiftWeekday } from '@/domain/weekdays';
 
 /** expo-localization reports neither the clock format nor the week start in Chromium. */
@@ -7,6 +8,7 @@ export function readBrowserLocale(): DeviceLocale {
   const numberParts = new Intl.NumberFormat(locale).formatToParts(10_000.5);
   return {
     uses24HourClock: locale.getHourCycles().includes('h23'),
+    isMonthFirst: isMonthFirstRegion(locale.maximize().region),
     weekStart: shiftWeekday(0, locale.getWeekInfo().firstDay),
     decimalSeparator: numberParts.find(({ type }) => type === 'decimal')?.value ?? '.',
     groupSeparator: numberParts.find(({ type }) => type === 'group')?.value ?? '',

@@ -9,6 +9,7 @@ import { createBrowserDevice } from './browserDevice';
 import { BROWSER_LOGGER } from './browserLogger';
 import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
+import { suppressClicksAfterDrags } from './mouseDrags';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
 
 const database = createBrowserDatabase();
@@ -42,4 +43,5 @@ function Preview(): ReactNode {
 
 // Detaches hidden tabs, which is the default on phones.
 enableScreens();
+suppressClicksAfterDrags();
 registerRootComponent(Preview);

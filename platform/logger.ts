@@ -1,9 +1,9 @@
 import type { Logger } from '@/services/logger';
 
-/** React Native forwards the console to logcat and to iOS's unified log, in a release too. */
+/** React Native forwards the console to the device log, where iOS persists only the error level. */
 export const CONSOLE_LOGGER: Logger = {
   logError(operation, cause) {
-    console.warn(`Operation failed: operation=${operation}, cause=${describeCause(cause)}`);
+    console.error(`Operation failed: operation=${operation}, cause=${describeCause(cause)}`);
   },
 };
 

@@ -1,5 +1,6 @@
 import type { WaterEntry } from '@/domain/model';
 import type { EntryRepository } from '@/services/entryRepository';
+import type { SqlConnection } from './connection';
 import type { Database } from './database';
 import { insertRow, updateRow } from './rows';
 
@@ -9,19 +10,27 @@ export function createEntryRepository(database: Database): EntryRepository {
       database.runExclusive((connection) => insertRow(connection, 'WaterEntry', entry)),
 
     update: ({ id, ...columns }) =>
-      database.runExclusive((connection) => updateRow(connection, 'WaterEntry', id, columns)),
-
-    delete: (entryIds) =>
       database.runExclusive(async (connection) => {
-        const fromClause = 'FROM WaterEntry WHERE id IN (SELECT value FROM json_each(?))';
-        const parameters = [JSON.stringify(entryIds)];
-        const rows = await connection.getAllAsync<WaterEntry>(`SELECT * ${fromClause}`, parameters);
-        await connection.runAsync(`DELETE ${fromClause}`, parameters);
-        return rows;
+        const previousEntry = await findEntry(connection, id);
+        if (!previousEntry) throw new Error(`No entry to update: id=${id}`);
+        await updateRow(connection, 'WaterEntry', id, columns);
+        return previousEntry;
       }),
 
+    delete: (id) =>
+      database.runExclusive(async (connection) => {
+        const deletedEntry = await findEntry(connection, id);
+        await connection.runAsync('DELETE FROM WaterEntry WHERE id = ?', [id]);
+        return deletedEntry;
+      }),
+
+    find: (id) => database.runExclusive((connection) => findEntry(connection, id)),
+
     listByDay: (dayKey) =>
-      database.queryRows('SELECT * FROM WaterEntry WHERE dayKey = ?', [dayKey]),
+      database.queryRows(
+        'SELECT * FROM WaterEntry WHERE dayKey = ? ORDER BY julianday(loggedAt) DESC, id DESC',
+        [dayKey],
+      ),
 
     listAmountUsage: ({ firstDay, lastDay }) =>
       database.queryRows(
@@ -32,4 +41,12 @@ export function createEntryRepository(database: Database): EntryRepository {
         [firstDay, lastDay],
       ),
   };
+}
+
+async function findEntry(connection: SqlConnection, id: string): Promise<WaterEntry | null> {
+  const [entry] = await connection.getAllAsync<WaterEntry>(
+    'SELECT * FROM WaterEntry WHERE id = ?',
+    [id],
+  );
+  return entry ?? null;
 }

@@ -1,5 +1,7 @@
+import { toDayKey } from '@/domain/days';
+import type { Reminder } from '@/domain/model';
 import type { ReminderRepository, StoredReminder } from '@/services/reminderRepository';
-import { runInTransaction } from './connection';
+import { runInTransaction, type SqlConnection } from './connection';
 import type { Database } from './database';
 import { insertRow, updateRow } from './rows';
 
@@ -18,6 +20,10 @@ function parseReminderRow(row: ReminderRow): StoredReminder {
   } as StoredReminder;
 }
 
+export function insertReminderRow(connection: SqlConnection, reminder: Reminder): Promise<void> {
+  return insertRow(connection, 'Reminder', { ...reminder, notificationIds: [] });
+}
+
 export function createReminderRepository(database: Database): ReminderRepository {
   return {
     async list() {
@@ -26,9 +32,7 @@ export function createReminderRepository(database: Database): ReminderRepository
     },
 
     insert: (reminder) =>
-      database.runExclusive((connection) =>
-        insertRow(connection, 'Reminder', { ...reminder, notificationIds: [] }),
-      ),
+      database.runExclusive((connection) => insertReminderRow(connection, reminder)),
 
     update: (id, changes) =>
       database.runExclusive((connection) => updateRow(connection, 'Reminder', id, changes)),
@@ -58,7 +62,10 @@ export function createReminderRepository(database: Database): ReminderRepository
         if (matches.length > 0) return false;
 
         await runInTransaction(connection, async () => {
-          await insertRow(connection, 'HandledPress', { id: pressId });
+          await insertRow(connection, 'HandledPress', {
+            id: pressId,
+            dayKey: toDayKey(new Date()),
+          });
           if ('entry' in effect) await insertRow(connection, 'WaterEntry', effect.entry);
           else await insertRow(connection, 'Snooze', effect.snooze);
         });

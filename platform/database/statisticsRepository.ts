@@ -3,14 +3,27 @@ import type { DayRange } from '@/domain/model';
 import { getMonthStart } from '@/domain/periods';
 import type { StatisticsRepository } from '@/services/statisticsRepository';
 import type { Database } from './database';
+import {
+  buildMlToTenths,
+  buildScaledOunces,
+  buildScaledToOunces,
+  buildScaledToTenths,
+} from './ounceSql';
 
 /** Whether the DailyTotal row in scope meets its goal. Mirrors `findGoalForDay` and `isGoalMet`. */
-const IS_GOAL_MET = `
-  totalMl >= coalesce(
-    (SELECT metFromMl FROM GoalPeriod WHERE effectiveFrom <= dayKey ORDER BY effectiveFrom DESC),
-    (SELECT metFromMl FROM GoalPeriod ORDER BY effectiveFrom)
+const IS_GOAL_MET = `(
+  SELECT iif(
+    unit = 'oz',
+    ${buildScaledToTenths('scaledOz')} >= ${buildMlToTenths('goalMl')},
+    totalMl >= goalMl
   )
-`;
+  FROM GoalPeriod
+  WHERE effectiveFrom <= max(dayKey, (SELECT min(effectiveFrom) FROM GoalPeriod))
+  ORDER BY effectiveFrom DESC
+)`;
+
+/** The columns of an `Intake`, summed over the rows of a totals table. */
+const INTAKE_SUMS = `sum(totalMl) AS totalMl, ${buildScaledToOunces('sum(scaledOz)')} AS totalOz`;
 
 const SELECT_RECORDED_RANGE = `
   SELECT
@@ -19,13 +32,14 @@ const SELECT_RECORDED_RANGE = `
 `;
 
 const SELECT_DAY_TOTALS = `
-  SELECT dayKey, totalMl FROM DailyTotal WHERE dayKey BETWEEN ? AND ? ORDER BY dayKey
+  SELECT dayKey, totalMl, ${buildScaledToOunces('scaledOz')} AS totalOz
+  FROM DailyTotal WHERE dayKey BETWEEN ? AND ? ORDER BY dayKey
 `;
 
 const SELECT_MONTH_TOTALS = `
   SELECT
     substr(dayKey, 1, 7) || '-01' AS monthStart,
-    sum(totalMl) AS totalMl,
+    ${INTAKE_SUMS},
     count(*) AS loggedDayCount,
     sum(${IS_GOAL_MET}) AS metDayCount
   FROM DailyTotal WHERE dayKey BETWEEN ? AND ?
@@ -35,20 +49,23 @@ const SELECT_MONTH_TOTALS = `
 const SELECT_WEEKDAY_TOTALS = `
   SELECT
     CAST(strftime('%w', dayKey) AS INTEGER) AS weekday,
-    sum(totalMl) AS totalMl,
+    ${INTAKE_SUMS},
     count(*) AS loggedDayCount
   FROM DailyTotal WHERE dayKey BETWEEN ? AND ?
   GROUP BY weekday ORDER BY weekday
 `;
 
 const SELECT_HOUR_TOTALS_OF_DAYS = `
-  SELECT CAST(substr(loggedAt, 12, 2) AS INTEGER) AS hour, sum(amountMl) AS totalMl
+  SELECT
+    CAST(substr(loggedAt, 12, 2) AS INTEGER) AS hour,
+    sum(amountMl) AS totalMl,
+    ${buildScaledToOunces(`sum(${buildScaledOunces('amountMl')})`)} AS totalOz
   FROM WaterEntry WHERE dayKey BETWEEN ? AND ?
   GROUP BY hour ORDER BY hour
 `;
 
 const SELECT_HOUR_TOTALS_OF_MONTHS = `
-  SELECT hour, sum(totalMl) AS totalMl
+  SELECT hour, ${INTAKE_SUMS}
   FROM MonthlyHourTotal WHERE monthKey BETWEEN substr(?, 1, 7) AND substr(?, 1, 7)
   GROUP BY hour ORDER BY hour
 `;

@@ -1,5 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
+import { clearInitialURL } from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, AppState } from 'react-native';
@@ -7,6 +8,8 @@ import type { Device } from '@/services/device';
 import { playHaptic } from './haptics';
 import { readDeviceLocale } from './locale';
 import { openSystemSettings } from './systemSettings';
+
+const SCREEN_READER_TIMEOUT_MS = 60_000;
 
 /** Must be called while the bundle loads, to record the time zone that the runtime started in. */
 export function createDevice(): Device {
@@ -23,6 +26,14 @@ export function createDevice(): Device {
     // `queue` makes VoiceOver finish its current speech first.
     announceMessage: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
+
+    async getAccessibleTimeout(defaultMs) {
+      const hasScreenReader = await AccessibilityInfo.isScreenReaderEnabled();
+      // Android extends this by its "Time to take action" setting.
+      return AccessibilityInfo.getRecommendedTimeoutMillis(
+        hasScreenReader ? SCREEN_READER_TIMEOUT_MS : defaultMs,
+      );
+    },
 
     applyAppearance(appearance, backgroundColor) {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
@@ -44,7 +55,10 @@ export function createDevice(): Device {
     async restartApp() {
       // In the background, Android may have no activity to reload or may be running a task.
       // The zone stays stale, so the next resume restarts the app.
-      if (AppState.currentState !== 'background') await reloadAppAsync('Time zone changed');
+      if (AppState.currentState === 'background') return;
+      // iOS would otherwise open the most recent link again.
+      clearInitialURL();
+      await reloadAppAsync('Time zone changed');
     },
   };
 }

@@ -28,7 +28,7 @@ export function Button({ label, variant = 'filled', icon, onPress }: ButtonProps
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
   return (
-    <Touchable label={label} onPress={() => onPress()} style={[styles.button, styles[variant]]}>
+    <Touchable label={label} onPress={onPress} style={[styles.button, styles[variant]]}>
       {icon && <Icon name={icon} color={color} />}
       <Text variant="rowTitle" color={color} isCentered style={styles.label}>
         {label}

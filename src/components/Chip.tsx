@@ -23,6 +23,7 @@ export function Chip({ text, label = text, isSelected, onPress }: ChipProps): Re
   return (
     <Touchable
       role="radio"
+      allowsRapidTaps
       aria-checked={isSelected}
       label={label}
       onPress={onPress}
@@ -38,7 +39,7 @@ export function Chip({ text, label = text, isSelected, onPress }: ChipProps): Re
 export function ChipGroup({ label, children }: { label: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={styles.group}>
       {children}
     </View>
   );

@@ -4,6 +4,7 @@ import { SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 import { Card } from './Card';
 import { Text } from './Text';
+import { TouchGuard } from './TouchGuard';
 
 interface DialogProps {
   title: string;
@@ -17,7 +18,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <View style={styles.scrim} onAccessibilityEscape={onDismiss}>
+      <View accessibilityViewIsModal style={styles.scrim} onAccessibilityEscape={onDismiss}>
         <ScrollView contentContainerStyle={styles.content} bounces={false}>
           <Card style={styles.card}>
             <Text role="heading" variant="subheading" isCentered>
@@ -26,6 +27,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactNode {
             {children}
           </Card>
         </ScrollView>
+        <TouchGuard />
       </View>
     </Modal>
   );

@@ -6,17 +6,22 @@ import { Text } from './Text';
 
 interface FormRowProps {
   label: string;
+  /** Beside the label. */
+  trailing?: ReactNode;
   error?: string;
   children: ReactNode;
 }
 
 /** A control with its label above and its error below. */
-export function FormRow({ label, error, children }: FormRowProps): ReactNode {
+export function FormRow({ label, trailing, error, children }: FormRowProps): ReactNode {
   return (
     <View style={styles.row}>
-      <Text variant="label" color="secondaryText">
-        {label}
-      </Text>
+      <View style={styles.header}>
+        <Text variant="label" color="secondaryText" style={styles.text}>
+          {label}
+        </Text>
+        {trailing}
+      </View>
       {children}
       {error !== undefined && <ErrorText message={error} />}
     </View>
@@ -29,7 +34,7 @@ export function ErrorText({ message }: { message: string }): ReactNode {
   return (
     <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="label" color="danger" style={styles.errorText}>
+      <Text variant="label" color="danger" style={styles.text}>
         {message}
       </Text>
     </View>
@@ -38,6 +43,12 @@ export function ErrorText({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   error: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  errorText: { flexShrink: 1 },
+  text: { flexShrink: 1 },
 });

@@ -21,6 +21,7 @@ interface IconButtonProps {
   icon: IconName;
   variant?: IconButtonVariant;
   disabled?: boolean;
+  allowsRapidTaps?: boolean;
   onPress: () => void;
 }
 

@@ -1,17 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/theme/metrics';
-import type { Tone } from '@/theme/palettes';
 import { usePalette } from '@/theme/styles';
 import { Icon, type IconName } from './Icon';
 
-export function IconTile({ name, tone = 'accent' }: { name: IconName; tone?: Tone }): ReactNode {
-  const palette = usePalette();
+export function IconTile({ name }: { name: IconName }): ReactNode {
   return (
-    <View style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}>
-      <Icon name={name} color={tone} />
-    </View>
+    <Tile>
+      <Icon name={name} color="accent" />
+    </Tile>
   );
+}
+
+/** The tinted square behind a row's picture. */
+export function Tile({ children }: { children: ReactNode }): ReactNode {
+  const backgroundColor = usePalette().accentTint;
+  return <View style={[styles.tile, { backgroundColor }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

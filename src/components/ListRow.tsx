@@ -17,6 +17,8 @@ interface ListRowProps extends Pick<
   'onPress' | 'testID' | 'accessibilityActions' | 'onAccessibilityAction'
 > {
   icon?: IconName;
+  /** Takes the position of the icon. */
+  leading?: ReactNode;
   title: string;
   subtitle?: string;
   /** Overrides the accessible name, which is the title and subtitle. */
@@ -31,7 +33,8 @@ export function ListRow({
   icon,
   title,
   subtitle,
-  label = subtitle ? `${title}, ${subtitle}` : title,
+  label,
+  leading,
   trailing,
   children,
   ...pressProps
@@ -41,7 +44,7 @@ export function ListRow({
   const flexBasis = MIN_CONTENT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const content = (
     <>
-      {icon && hasRoomForIcon && <IconTile name={icon} />}
+      {hasRoomForIcon && (icon ? <IconTile name={icon} /> : leading)}
       <View style={styles.text}>
         <Text variant="rowTitle">{title}</Text>
         {subtitle !== undefined && (
@@ -62,7 +65,11 @@ export function ListRow({
   return (
     <View style={styles.row}>
       {pressProps.onPress ? (
-        <Touchable {...pressProps} label={label} style={contentStyle}>
+        <Touchable
+          {...pressProps}
+          label={label ?? (subtitle ? `${title}, ${subtitle}` : title)}
+          style={contentStyle}
+        >
           {content}
           {!trailing && <Icon name="chevron-forward" size={18} color="secondaryText" />}
         </Touchable>

@@ -4,7 +4,7 @@ import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Page } from './Page';
+import { FormPage } from './Page';
 import { Text } from './Text';
 
 interface MessagePageProps {
@@ -25,7 +25,7 @@ export function MessagePage({
 }: MessagePageProps): ReactNode {
   const styles = useStyles();
   return (
-    <Page hasGradient footer={<Button label={actionLabel} onPress={onAction} />}>
+    <FormPage hasGradient footer={<Button label={actionLabel} onPress={onAction} />}>
       <View style={styles.content}>
         <View style={styles.icon}>
           <Icon name={icon} size={44} color="accent" />
@@ -35,7 +35,7 @@ export function MessagePage({
         </Text>
         <Text isCentered>{message}</Text>
       </View>
-    </Page>
+    </FormPage>
   );
 }
 

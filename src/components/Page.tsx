@@ -1,69 +1,75 @@
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, PAGE_PADDING, SPACING } from '@/theme/metrics';
-import { createStyleHook } from '@/theme/styles';
-import { HeaderGradient } from './HeaderGradient';
-import { useTabBarClearance } from './TabBar';
-import { invalidateZonePositions, ToastExclusionZone } from './toast/ToastExclusionZone';
+import { SPACING } from '@/theme/metrics';
+import { PageFrame, usePageLayout } from './PageFrame';
 
 interface PageProps {
-  hasGradient?: boolean;
-  /** Pinned above the scrolling content. */
-  header?: ReactNode;
-  /** Pinned below the content and above the keyboard. A page without one clears the tab bar. */
-  footer?: ReactNode;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-/** A scrolling, centred column inside the safe area. */
-export function Page({ hasGradient, header, footer, scrollRef, children }: PageProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const tabBarClearance = useTabBarClearance();
-  const columnStyle = [
-    styles.column,
-    { paddingHorizontal: Math.max(PAGE_PADDING, insets.left, insets.right) },
-  ];
-
-  // Android draws edge to edge and does not resize the window, so it needs padding as iOS does.
+/** A tab's scrolling content. */
+export function Page({ scrollRef, children }: PageProps): ReactNode {
+  const { column, paddingTop, paddingBottom } = usePageLayout();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={footer !== undefined}
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.page}
-    >
-      <View style={[{ height: insets.top }, hasGradient && styles.gradientStatusBar]} />
-      {header && <View style={columnStyle}>{header}</View>}
+    <PageFrame>
       <ScrollView
         ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        onScroll={invalidateZonePositions}
-        scrollEventThrottle={16}
-        contentContainerStyle={styles.scrollContent}
+        contentContainerStyle={[column, styles.content, { paddingTop, paddingBottom }]}
       >
-        {hasGradient && <HeaderGradient />}
-        <View style={[columnStyle, styles.content, !footer && { marginBottom: tabBarClearance }]}>
-          {children}
-        </View>
+        {children}
       </ScrollView>
-      {footer && (
-        <ToastExclusionZone style={[columnStyle, styles.footer, { marginBottom: insets.bottom }]}>
-          {footer}
-        </ToastExclusionZone>
-      )}
-    </KeyboardAvoidingView>
+    </PageFrame>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  page: { flex: 1, backgroundColor: palette.page },
-  gradientStatusBar: { backgroundColor: palette.headerGradient },
-  scrollContent: { flexGrow: 1 },
-  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  content: { flexGrow: 1, gap: SPACING.lg, paddingVertical: SPACING.lg },
+interface FormPageProps extends PageProps {
+  hasGradient?: boolean;
+  /** Pinned above the scrolling content. */
+  header?: ReactNode;
+  /** Pinned below the content and above the keyboard. */
+  footer: ReactNode;
+}
+
+/** A page outside the tabs. */
+export function FormPage({
+  hasGradient,
+  header,
+  footer,
+  scrollRef,
+  children,
+}: FormPageProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { column } = usePageLayout();
+
+  // Android draws edge to edge and does not resize the window, so it needs padding as iOS does.
+  return (
+    <PageFrame hasGradient={hasGradient}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.form, { paddingTop: insets.top }]}
+      >
+        {header && <View style={column}>{header}</View>}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={[column, styles.content, styles.formContent]}
+        >
+          {children}
+        </ScrollView>
+        <View style={[column, styles.footer, { marginBottom: insets.bottom }]}>{footer}</View>
+      </KeyboardAvoidingView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg },
+  form: { flex: 1 },
+  formContent: { paddingVertical: SPACING.lg },
   footer: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-}));
+});

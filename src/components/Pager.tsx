@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,6 +14,13 @@ export interface PagerArrows {
 
 /** The title row of a card, between previous and next buttons if `arrows` is given. */
 export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | null }): ReactNode {
+  const announcedTitle = useRef(title);
+  // iOS has no live regions, and the screen reader's focus stays on the arrow.
+  useEffect(() => {
+    if (title !== announcedTitle.current) AccessibilityInfo.announceForAccessibility(title);
+    announcedTitle.current = title;
+  }, [title]);
+
   return (
     <View style={styles.row}>
       {arrows && (
@@ -21,6 +28,7 @@ export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | 
           label={`Previous ${arrows.unitName}`}
           icon="chevron-back"
           variant="accent"
+          allowsRapidTaps
           disabled={!arrows.hasPrevious}
           onPress={() => arrows.onShift(-1)}
         />
@@ -28,7 +36,6 @@ export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | 
       <Text
         testID="period-title"
         role="heading"
-        aria-live="polite"
         variant="rowTitle"
         isCentered
         maxFontSizeMultiplier={1.5}
@@ -41,6 +48,7 @@ export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | 
           label={`Next ${arrows.unitName}`}
           icon="chevron-forward"
           variant="accent"
+          allowsRapidTaps
           disabled={!arrows.hasNext}
           onPress={() => arrows.onShift(1)}
         />

@@ -19,7 +19,7 @@ export function RadioList<Value>({
 }: ChoiceProps<Value, DescribedOption<Value>>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.list}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={styles.list}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

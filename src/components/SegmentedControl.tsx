@@ -26,7 +26,7 @@ export function SegmentedControl<Value>({
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" collapsable={false} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,6 +34,7 @@ export function SegmentedControl<Value>({
             key={option.label}
             testID={`segment-${option.label}`}
             role="radio"
+            allowsRapidTaps
             aria-checked={isSelected}
             label={option.label}
             onPress={() => onChange(option.value)}

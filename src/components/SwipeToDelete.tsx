@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
@@ -19,14 +14,12 @@ const FLICK_PROJECTION_S = 0.04;
 const SLIDE_TIMING = { duration: 160 };
 
 interface SwipeToDeleteProps {
-  /** Set to whether the latest touch became a swipe. */
-  hasSwiped: SharedValue<boolean>;
   /** Resolves to `false` if the item still exists, which slides it back. */
   onDelete: () => Promise<boolean>;
   children: ReactNode;
 }
 
-export function SwipeToDelete({ hasSwiped, onDelete, children }: SwipeToDeleteProps): ReactNode {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -38,8 +31,6 @@ export function SwipeToDelete({ hasSwiped, onDelete, children }: SwipeToDeletePr
   const pan = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onBegin(() => hasSwiped.set(false))
-    .onStart(() => hasSwiped.set(true))
     .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = -(translationX + velocityX * FLICK_PROJECTION_S);

@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/metrics';
-import { createStyleHook } from '@/theme/styles';
-import { Touchable } from './Touchable';
-
-const THUMB_TRAVEL = 20;
+import { Switch as NativeSwitch, StyleSheet } from 'react-native';
+import { usePalette } from '@/theme/styles';
 
 interface SwitchProps {
   label: string;
@@ -14,39 +9,17 @@ interface SwitchProps {
 }
 
 export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
-  const styles = useStyles();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
-  }));
+  const palette = usePalette();
   return (
-    <Touchable
-      role="switch"
-      aria-checked={value}
-      label={label}
-      onPress={() => onChange(!value)}
-      style={styles.target}
-    >
-      <View style={[styles.track, value && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbStyle]} />
-      </View>
-    </Touchable>
+    <NativeSwitch
+      accessibilityLabel={label}
+      value={value}
+      trackColor={{ false: palette.outline, true: palette.switchOn }}
+      thumbColor={palette.switchThumb}
+      onValueChange={onChange}
+      style={styles.switch}
+    />
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
-  target: {
-    minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.pill,
-  },
-  track: { width: 50, padding: 2, borderRadius: RADIUS.pill, backgroundColor: palette.outline },
-  trackOn: { backgroundColor: palette.switchOn },
-  thumb: {
-    width: 26,
-    height: 26,
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.switchThumb,
-    boxShadow: `0 1px 3px ${palette.overlayShadow}`,
-  },
-}));
+const styles = StyleSheet.create({ switch: { alignSelf: 'center', margin: 6 } });

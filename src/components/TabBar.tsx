@@ -34,8 +34,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
   const height = useTabBarClearance();
   return (
     <View style={[styles.container, { height }]}>
-      <View style={styles.mask} />
-      <View role="tablist" style={styles.bar}>
+      <View role="tablist" collapsable={false} style={styles.bar}>
         {tabs.map((tab) => {
           const isSelected = tab.name === selectedName;
           const color = isSelected ? 'accent' : 'secondaryText';
@@ -43,6 +42,7 @@ export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode
             <Touchable
               key={tab.name}
               role={TAB_ROLE}
+              allowsRapidTaps
               aria-selected={isSelected}
               label={tab.label}
               accessibilityShowsLargeContentViewer
@@ -75,16 +75,6 @@ const useStyles = createStyleHook((palette) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
-  },
-  // Hides the strip of scrolled content that would otherwise show below the bar.
-  mask: {
-    position: 'absolute',
-    top: TAB_BAR_HEIGHT / 2,
-    bottom: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: palette.page,
-    boxShadow: `0 -8px 16px 8px ${palette.page}`,
   },
   bar: {
     height: TAB_BAR_HEIGHT,

@@ -1,9 +1,13 @@
-import { type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/styles';
 import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
 import { useControls } from './controls';
-import { SheetPhaseContext } from './sheet/SheetHost';
+
+/** Longer than any accepted value, so a huge paste is cut and then refused with a message. */
+const MAX_TEXT_LENGTH = 1000;
+
+export const IsInSheetContext = createContext(false);
 
 /** A frameless input that works on a page and in a sheet. The caller draws the focus state. */
 export function TextInput({
@@ -13,12 +17,13 @@ export function TextInput({
 }: TextInputProps & { variant: TextVariant }): ReactNode {
   const palette = usePalette();
   const { SheetTextInput } = useControls();
-  const isInSheet = use(SheetPhaseContext) !== null;
+  const isInSheet = use(IsInSheetContext);
   const Input = isInSheet ? SheetTextInput : NativeTextInput;
   const { font, maxFontScale } = TYPE_SCALE[variant];
   return (
     <Input
       returnKeyType="done"
+      maxLength={MAX_TEXT_LENGTH}
       maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={palette.secondaryText}
       {...props}

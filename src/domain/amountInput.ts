@@ -10,19 +10,13 @@ import {
   UNIT_LABELS,
 } from './amounts';
 import type { Unit, Validation } from './model';
-import { normalizeNumberText, parseNumber } from './numberInput';
+import { MAX_NUMBER_LENGTH, normalizeNumberText, parseNumber } from './numberInput';
 
 /** The state of an amount field. */
 export interface AmountDraft {
   text: string;
   /** The stored value behind `text`, or `null` once the user has typed or stepped. */
   exactMl: number | null;
-}
-
-export interface ParsedAmount {
-  amountMl: number;
-  /** The number that the user typed, if it was typed in fl oz. */
-  typedOz: number | null;
 }
 
 const UNIT_SUFFIXES: Record<Unit, RegExp> = {
@@ -34,16 +28,18 @@ export function createAmountDraft(amountMl: number, format: AmountFormat): Amoun
   return { text: formatAmountValue(amountMl, format), exactMl: amountMl };
 }
 
+/** The value of a valid draft is its amount in ml. */
 export function validateAmountDraft(
   draft: AmountDraft,
   limits: AmountLimits,
   format: AmountFormat,
-): Validation<ParsedAmount> {
-  if (draft.exactMl !== null) {
-    return { isValid: true, value: { amountMl: draft.exactMl, typedOz: null } };
-  }
+): Validation<number> {
+  if (draft.exactMl !== null) return { isValid: true, value: draft.exactMl };
 
   const range = formatRange(limits, format);
+  if (draft.text.length > MAX_NUMBER_LENGTH) {
+    return { isValid: false, message: `That’s too long. Enter ${range}` };
+  }
   if (draft.text.trim() === '') return { isValid: false, message: `Enter ${range}` };
 
   const quantity = parseQuantity(draft.text, format);
@@ -54,7 +50,7 @@ export function validateAmountDraft(
 
   const amountMl = convertToMl(quantity, format.unit);
   if (!isWithinLimits(amountMl, limits)) return { isValid: false, message: `Enter ${range}` };
-  return { isValid: true, value: { amountMl, typedOz: format.unit === 'oz' ? quantity : null } };
+  return { isValid: true, value: amountMl };
 }
 
 /** Adds `delta`, in the user's unit, to the displayed number and clamps the result to `limits`. */

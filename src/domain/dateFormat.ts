@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { formatMinuteOfDay, shiftDay, toLocalDate } from './days';
 import type { ClockTime, DayKey, DeviceLocale } from './model';
 
+export type DateLocale = Pick<DeviceLocale, 'isMonthFirst'>;
+
 /** "14:05" or "2:05 PM". */
 export function formatClockTime(
   clockTime: ClockTime,
@@ -22,16 +24,34 @@ export function formatDay(dayKey: DayKey, pattern: string): string {
   return format(toLocalDate(dayKey), pattern);
 }
 
-/** "Thursday 21 January", with the year if it is not the current one. */
-export function formatLongDay(dayKey: DayKey, today: DayKey): string {
-  return formatDay(dayKey, isSameYear(dayKey, today) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy');
+const DATE_PATTERNS = {
+  long: { dayFirst: 'EEEE d MMMM', monthFirst: 'EEEE, MMMM d' },
+  medium: { dayFirst: 'EEE d MMM', monthFirst: 'EEE, MMM d' },
+  short: { dayFirst: 'd MMM', monthFirst: 'MMM d' },
+};
+
+/** "Thursday 21 January" or "Thursday, January 21", with the year if it is not the current one. */
+export function formatDate(
+  dayKey: DayKey,
+  style: keyof typeof DATE_PATTERNS,
+  today: DayKey,
+  { isMonthFirst }: DateLocale,
+): string {
+  const { dayFirst, monthFirst } = DATE_PATTERNS[style];
+  if (isSameYear(dayKey, today)) return formatDay(dayKey, isMonthFirst ? monthFirst : dayFirst);
+  return formatDay(dayKey, isMonthFirst ? `${monthFirst}, yyyy` : `${dayFirst} yyyy`);
 }
 
-/** "Today", "Yesterday" or "21 Jan", with the year if it is not the current one. */
-export function formatShortDay(dayKey: DayKey, today: DayKey): string {
+/** "Today", "Yesterday" or "21 Jan". */
+export function formatShortDay(dayKey: DayKey, today: DayKey, locale: DateLocale): string {
   if (dayKey === today) return 'Today';
-  if (dayKey === shiftDay(today, -1)) return 'Yesterday';
-  return formatDay(dayKey, isSameYear(dayKey, today) ? 'd MMM' : 'd MMM yyyy');
+  return dayKey === shiftDay(today, -1) ? 'Yesterday' : formatDate(dayKey, 'short', today, locale);
+}
+
+/** "today", "yesterday" or "Tue 19 Jan", for use inside a sentence. */
+export function describeDay(dayKey: DayKey, today: DayKey, locale: DateLocale): string {
+  if (dayKey === today) return 'today';
+  return dayKey === shiftDay(today, -1) ? 'yesterday' : formatDate(dayKey, 'medium', today, locale);
 }
 
 export function isSameYear(first: DayKey, second: DayKey): boolean {

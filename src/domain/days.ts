@@ -3,9 +3,11 @@ import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { ClockTime, DayKey, Timestamp } from './model';
+import type { ClockTime, DayKey, DayRange, Timestamp, Weekday } from './model';
 
 export const EARLIEST_DAY: DayKey = '2000-01-01';
+/** Contains every day that can be stored. */
+export const ALL_DAYS: DayRange = { firstDay: '0000-01-01', lastDay: '9999-12-31' };
 
 export function toDayKey(date: Date): DayKey {
   return lightFormat(date, 'yyyy-MM-dd');
@@ -35,6 +37,10 @@ export function getDayKey(timestamp: Timestamp): DayKey {
 /** The time of day as it was written, whatever the current time zone is. */
 export function getClockTime(timestamp: Timestamp): ClockTime {
   return timestamp.slice(11, 16);
+}
+
+export function getWeekday(dayKey: DayKey): Weekday {
+  return toLocalDate(dayKey).getDay() as Weekday;
 }
 
 export function shiftDay(dayKey: DayKey, dayCount: number): DayKey {

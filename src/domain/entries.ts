@@ -5,45 +5,49 @@ import type { DayKey, WaterEntry } from './model';
 export type EntryValues = Pick<WaterEntry, 'amountMl' | 'loggedAt'>;
 
 /** The effect of one write on the stored entries. */
-export type EntryChange =
-  { kind: 'put'; entry: WaterEntry } | { kind: 'delete'; entryIds: readonly string[] };
+export interface EntryChange {
+  kind: 'insert' | 'update' | 'delete';
+  entry: WaterEntry;
+}
 
-export function createEntry({ amountMl, loggedAt }: EntryValues, now: Date): WaterEntry {
+export function createEntry(values: EntryValues, now: Date): WaterEntry {
   const createdAt = toTimestamp(now);
-  const dayKey = getDayKey(loggedAt);
-  return { id: createId(now), amountMl, loggedAt, dayKey, createdAt, updatedAt: createdAt };
+  const dayKey = getDayKey(values.loggedAt);
+  return { id: createId(now), ...values, dayKey, createdAt, updatedAt: createdAt };
 }
 
-export function editEntry(
+/** Whether each field of `values` differs from `entry`. The return type requires every field. */
+export function compareEntryValues(
   entry: WaterEntry,
-  { amountMl, loggedAt }: EntryValues,
-  now: Date,
-): WaterEntry {
-  const dayKey = loggedAt === entry.loggedAt ? entry.dayKey : getDayKey(loggedAt);
-  return { ...entry, amountMl, loggedAt, dayKey, updatedAt: toTimestamp(now) };
+  values: EntryValues,
+): Record<keyof EntryValues, boolean> {
+  return {
+    amountMl: values.amountMl !== entry.amountMl,
+    loggedAt: values.loggedAt !== entry.loggedAt,
+  };
 }
 
-export function sumAmounts(entries: readonly WaterEntry[]): number {
-  return entries.reduce((totalMl, entry) => totalMl + entry.amountMl, 0);
+export function editEntry(entry: WaterEntry, values: EntryValues, now: Date): WaterEntry {
+  const dayKey = values.loggedAt === entry.loggedAt ? entry.dayKey : getDayKey(values.loggedAt);
+  return { ...entry, ...values, dayKey, updatedAt: toTimestamp(now) };
 }
 
-/** Orders by instant: the written times of one day can have different offsets. */
-export function sortNewestFirst(entries: readonly WaterEntry[]): WaterEntry[] {
-  return [...entries].sort(
-    (first, second) =>
-      Date.parse(second.loggedAt) - Date.parse(first.loggedAt) || (first.id < second.id ? 1 : -1),
-  );
-}
-
-/** Returns the entries of `dayKey` after `change`, unordered. Applying it twice is harmless. */
+/** Returns the entries of `dayKey` after `change`, newest first. Applying it twice is harmless. */
 export function applyEntryChange(
   entries: readonly WaterEntry[],
-  change: EntryChange,
+  { kind, entry }: EntryChange,
   dayKey: DayKey,
 ): WaterEntry[] {
-  if (change.kind === 'delete') {
-    return entries.filter((entry) => !change.entryIds.includes(entry.id));
+  const result = entries.filter(({ id }) => id !== entry.id);
+  if (kind !== 'delete' && entry.dayKey === dayKey) {
+    const index = result.findIndex((other) => isNewerEntry(entry, other));
+    result.splice(index === -1 ? result.length : index, 0, entry);
   }
-  const otherEntries = entries.filter((entry) => entry.id !== change.entry.id);
-  return change.entry.dayKey === dayKey ? [change.entry, ...otherEntries] : otherEntries;
+  return result;
+}
+
+/** Compares instants, because the written times of one day can have different offsets. */
+function isNewerEntry(entry: WaterEntry, other: WaterEntry): boolean {
+  const differenceMs = Date.parse(entry.loggedAt) - Date.parse(other.loggedAt);
+  return differenceMs === 0 ? entry.id > other.id : differenceMs > 0;
 }

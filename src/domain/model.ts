@@ -19,6 +19,8 @@ export interface DayRange {
 
 export interface DeviceLocale {
   uses24HourClock: boolean;
+  /** Whether the region writes "January 21" rather than "21 January". */
+  isMonthFirst: boolean;
   weekStart: Weekday;
   decimalSeparator: string;
   groupSeparator: string;
@@ -34,8 +36,8 @@ export interface Profile {
 
 export interface Goal {
   goalMl: number;
-  /** The lowest total that meets the goal. Below `goalMl` only for a goal typed in fl oz. */
-  metFromMl: number;
+  /** The unit in which a day's total is compared with the goal. */
+  unit: Unit;
 }
 
 export interface GoalPeriod extends Goal {
@@ -115,6 +117,12 @@ export interface Settings {
   weekStart: Weekday | null;
   /** Skips the remaining interval reminders of a day whose goal is met. */
   pauseWhenGoalMet: boolean;
+  /** Skips interval reminders for a while after the time of an entry. */
+  skipAfterEntry: boolean;
+  /** Whether Android's exact alarm setting has been offered. */
+  exactAlarmsOffered: boolean;
+  /** The usual amount that was last suggested as a quick amount. */
+  suggestedAmountMl: number | null;
 }
 
 /** Everything that the user configures, apart from reminders. */

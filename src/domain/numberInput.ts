@@ -1,3 +1,6 @@
+/** Longer text is refused without being parsed. */
+export const MAX_NUMBER_LENGTH = 24;
+
 /** The code point of zero in each digit set that phone keypads produce, from Arabic to Khmer. */
 const ZERO_CODE_POINTS = [
   0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xb66, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0xed0, 0xf20,

@@ -3,7 +3,7 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { formatDay, formatLongDay, isSameYear } from './dateFormat';
+import { type DateLocale, formatDate, formatDay, isSameYear } from './dateFormat';
 import { shiftDay, toDayKey, toLocalDate } from './days';
 import type { DayKey, DayRange, Weekday } from './model';
 
@@ -56,10 +56,15 @@ export function listMonthStarts({ firstDay, lastDay }: DayRange): DayKey[] {
   );
 }
 
-export function formatPeriodTitle(kind: PeriodKind, range: DayRange, today: DayKey): string {
+export function formatPeriodTitle(
+  kind: PeriodKind,
+  range: DayRange,
+  today: DayKey,
+  locale: DateLocale,
+): string {
   switch (kind) {
     case 'day':
-      return formatLongDay(range.firstDay, today);
+      return formatDate(range.firstDay, 'long', today, locale);
     case 'week':
       return formatWeekTitle(range, today);
     case 'month':

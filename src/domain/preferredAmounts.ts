@@ -1,5 +1,5 @@
-import { convertFromMl, convertToMl } from './amounts';
-import type { Goal, Unit } from './model';
+import { convertFromMl, convertToMl, includesAmount } from './amounts';
+import type { Unit, WaterEntry } from './model';
 
 export interface AmountUsage {
   amountMl: number;
@@ -13,38 +13,52 @@ const SUGGESTED_AMOUNT_COUNT = 4;
 const MIN_USUAL_ENTRY_COUNT = 3;
 const GLASS_QUANTITY: Record<Unit, number> = { ml: 250, oz: 8 };
 
-/** Eight for each unit, so that four remain after any four quick amounts. */
+/** A suggestion this close to another amount, relative to the larger one, is left out. */
+const MIN_RELATIVE_DIFFERENCE = 0.07;
+
+/** Most useful first, and enough that four remain after any quick amounts. */
 const COMMON_QUANTITIES: Record<Unit, readonly number[]> = {
-  ml: [200, 330, 750, 1000, 250, 500, 400, 300],
-  oz: [8, 12, 20, 32, 16, 24, 10, 6],
+  ml: [200, 330, 750, 1000, 250, 500, 400, 600, 300, 150, 100, 1500],
+  oz: [8, 12, 16.9, 20, 32, 40, 24, 10, 6, 4, 14, 64],
 };
 
-/** The quick amounts, then the most logged amounts, then common sizes. No two display the same. */
+/** Adds `entries`, which are newest first and newer than those counted in `usage`. */
+export function addAmountUsage(
+  usage: readonly AmountUsage[],
+  entries: readonly WaterEntry[],
+): AmountUsage[] {
+  const entryCounts = new Map<number, number>();
+  const addCount = (amountMl: number, entryCount: number): unknown =>
+    entryCounts.set(amountMl, (entryCounts.get(amountMl) ?? 0) + entryCount);
+  for (const { amountMl } of entries) addCount(amountMl, 1);
+  for (const { amountMl, entryCount } of usage) addCount(amountMl, entryCount);
+
+  // The sort is stable, so the more recently logged amount wins a tie.
+  return Array.from(entryCounts, ([amountMl, entryCount]) => ({ amountMl, entryCount })).sort(
+    (first, second) => second.entryCount - first.entryCount,
+  );
+}
+
+/** The quick amounts and four suggestions, ascending. No two display the same. */
 export function listPreferredAmounts(
   quickAmountsMl: readonly number[],
   usage: readonly AmountUsage[],
   unit: Unit,
 ): number[] {
-  const candidatesMl = [
-    ...quickAmountsMl,
-    ...usage.map(({ amountMl }) => amountMl),
-    ...COMMON_QUANTITIES[unit].map((quantity) => convertToMl(quantity, unit)),
-  ];
-  const quickAmountCount = removeDisplayDuplicates(quickAmountsMl, unit).length;
-  return removeDisplayDuplicates(candidatesMl, unit).slice(
-    0,
-    quickAmountCount + SUGGESTED_AMOUNT_COUNT,
+  const distinctMl = quickAmountsMl.filter(
+    (amountMl, index) => !includesAmount(quickAmountsMl.slice(0, index), amountMl, unit),
+  );
+  return [...distinctMl, ...listSuggestions(quickAmountsMl, usage, unit)].sort(
+    (firstMl, secondMl) => firstMl - secondMl,
   );
 }
 
-/** The first preferred amount that is not already a quick amount. */
 export function suggestQuickAmount(
   quickAmountsMl: readonly number[],
   usage: readonly AmountUsage[],
   unit: Unit,
 ): number {
-  const suggestionsMl = listPreferredAmounts(quickAmountsMl, usage, unit);
-  return suggestionsMl.at(-SUGGESTED_AMOUNT_COUNT) ?? getDefaultAmount(usage, unit);
+  return listSuggestions(quickAmountsMl, usage, unit)[0] ?? getGlassAmount(unit);
 }
 
 /** The most logged amount, or `null` until one has been logged often enough to be a habit. */
@@ -62,13 +76,27 @@ export function getGlassAmount(unit: Unit): number {
   return convertToMl(GLASS_QUANTITY[unit], unit);
 }
 
-export function countDrinksToGoal(totalMl: number, goal: Goal, drinkMl: number): number {
-  return Math.ceil((goal.metFromMl - totalMl) / drinkMl);
+/** The most logged amounts, then common sizes. */
+function listSuggestions(
+  quickAmountsMl: readonly number[],
+  usage: readonly AmountUsage[],
+  unit: Unit,
+): number[] {
+  const candidatesMl = [
+    ...usage.map(({ amountMl }) => amountMl),
+    ...COMMON_QUANTITIES[unit].map((quantity) => convertToMl(quantity, unit)),
+  ];
+  const suggestionsMl: number[] = [];
+  for (const candidateMl of candidatesMl) {
+    const isRedundant = [...quickAmountsMl, ...suggestionsMl].some((amountMl) =>
+      areSimilar(convertFromMl(amountMl, unit), convertFromMl(candidateMl, unit)),
+    );
+    if (!isRedundant) suggestionsMl.push(candidateMl);
+    if (suggestionsMl.length === SUGGESTED_AMOUNT_COUNT) break;
+  }
+  return suggestionsMl;
 }
 
-function removeDisplayDuplicates(amountsMl: readonly number[], unit: Unit): number[] {
-  const quantities = amountsMl.map((amountMl) => convertFromMl(amountMl, unit));
-  return amountsMl.filter(
-    (amountMl, index) => quantities.indexOf(convertFromMl(amountMl, unit)) === index,
-  );
+function areSimilar(first: number, second: number): boolean {
+  return Math.abs(first - second) <= Math.max(first, second) * MIN_RELATIVE_DIFFERENCE;
 }

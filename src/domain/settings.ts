@@ -9,4 +9,7 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   weekStart: null,
   pauseWhenGoalMet: false,
+  skipAfterEntry: false,
+  exactAlarmsOffered: false,
+  suggestedAmountMl: null,
 };

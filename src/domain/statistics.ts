@@ -1,8 +1,9 @@
-import type { DayKey, DayRange, Weekday } from './model';
+import { DISPLAY_RESOLUTION, roundQuantity, toResolutionSteps } from './amounts';
+import { EMPTY_INTAKE, getIntakeQuantity, type Intake } from './intake';
+import type { DayKey, DayRange, Unit, Weekday } from './model';
 import { listDays, listMonthStarts } from './periods';
 
-export interface Consumption {
-  totalMl: number;
+export interface Consumption extends Intake {
   /** The days that have at least one entry. */
   loggedDayCount: number;
 }
@@ -11,30 +12,29 @@ export interface PeriodSummary extends Consumption {
   metDayCount: number;
 }
 
-export interface DayTotal {
+export interface DayTotal extends Intake {
   dayKey: DayKey;
-  totalMl: number;
 }
 
 export interface MonthTotal extends PeriodSummary {
   monthStart: DayKey;
 }
 
-export interface HourTotal {
+export interface HourTotal extends Intake {
   hour: number;
-  totalMl: number;
 }
 
 export interface WeekdayTotal extends Consumption {
   weekday: Weekday;
 }
 
-export const EMPTY_SUMMARY: PeriodSummary = { totalMl: 0, loggedDayCount: 0, metDayCount: 0 };
+export const EMPTY_SUMMARY: PeriodSummary = { ...EMPTY_INTAKE, loggedDayCount: 0, metDayCount: 0 };
 
 export function combineSummaries(summaries: readonly PeriodSummary[]): PeriodSummary {
   return summaries.reduce(
     (combined, summary) => ({
       totalMl: combined.totalMl + summary.totalMl,
+      totalOz: combined.totalOz + summary.totalOz,
       loggedDayCount: combined.loggedDayCount + summary.loggedDayCount,
       metDayCount: combined.metDayCount + summary.metDayCount,
     }),
@@ -42,9 +42,12 @@ export function combineSummaries(summaries: readonly PeriodSummary[]): PeriodSum
   );
 }
 
-/** Counts only days with entries. Returns `null` if there are none. */
-export function getDailyAverage({ totalMl, loggedDayCount }: Consumption): number | null {
-  return loggedDayCount === 0 ? null : Math.round(totalMl / loggedDayCount);
+/** The displayed total divided by the days with entries, in `unit`. `null` if there are none. */
+export function getDailyAverage(consumption: Consumption, unit: Unit): number | null {
+  if (consumption.loggedDayCount === 0) return null;
+  const totalSteps = toResolutionSteps(getIntakeQuantity(consumption, unit), unit);
+  const averageSteps = Math.round(totalSteps / consumption.loggedDayCount);
+  return roundQuantity(averageSteps * DISPLAY_RESOLUTION[unit], unit);
 }
 
 /** `hourTotals` ascends by hour, so a tie goes to the earliest. */
@@ -56,7 +59,7 @@ export function findBusiestHour(hourTotals: readonly HourTotal[]): number | null
 /** One total for each day of `range`, with 0 for the days that `totals` lacks. */
 export function fillMissingDays(totals: readonly DayTotal[], range: DayRange): DayTotal[] {
   const totalsByDay = new Map(totals.map((total) => [total.dayKey, total]));
-  return listDays(range).map((dayKey) => totalsByDay.get(dayKey) ?? { dayKey, totalMl: 0 });
+  return listDays(range).map((dayKey) => totalsByDay.get(dayKey) ?? { ...EMPTY_INTAKE, dayKey });
 }
 
 export function fillMissingMonths(totals: readonly MonthTotal[], range: DayRange): MonthTotal[] {

@@ -7,7 +7,7 @@ const MAX_NAME_LENGTH = 40;
  * tags and joined emoji. Hermes has no `Intl.Segmenter`.
  */
 const CHARACTER =
-  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d.)*/gu;
+  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)(?:[\p{M}\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[\u2190-\u2bff\u{1f000}-\u{1faff}]?)*/gu;
 /** Includes the Unicode line and paragraph separators. */
 const CONTROL_CHARACTERS = /[\p{Cc}\u2028\u2029]+/gu;
 /** Bounds input that consists mostly of combining code points. */
@@ -26,13 +26,18 @@ export function getInitial(name: string): string {
 
 /** Validates a profile name or a reminder label, and returns it trimmed and on one line. */
 export function validateName(text: string): Validation<string> {
+  const refusal = {
+    isValid: false,
+    message: `Use ${MAX_NAME_LENGTH} characters or fewer`,
+  } as const;
+  if (text.length > MAX_NAME_LENGTH * MAX_CODE_UNITS_PER_CHARACTER) return refusal;
+
   const name = text.replace(CONTROL_CHARACTERS, ' ').trim();
+  const characters = splitCharacters(name);
   const isTooLong =
-    name.length > MAX_NAME_LENGTH * MAX_CODE_UNITS_PER_CHARACTER ||
-    splitCharacters(name).length > MAX_NAME_LENGTH;
-  return isTooLong
-    ? { isValid: false, message: `Use ${MAX_NAME_LENGTH} characters or fewer` }
-    : { isValid: true, value: name };
+    characters.length > MAX_NAME_LENGTH ||
+    characters.some((character) => character.length > MAX_CODE_UNITS_PER_CHARACTER);
+  return isTooLong ? refusal : { isValid: true, value: name };
 }
 
 /** "day" or "days". */

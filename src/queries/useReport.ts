@@ -13,15 +13,16 @@ interface ReportState<Report> {
 
 /**
  * Reads a report when its screen gains focus, when a field of `request` changes and when entries
- * or goals change. An unfocused screen reads nothing.
+ * or goals change. It reads nothing while the screen is unfocused or `isPaused` is set.
  */
 export function useReport<Request, Report>(
   readReport: (repository: Repository, request: Request) => Promise<Report>,
   request: Request,
+  { isPaused = false } = {},
 ): ReportState<Report> & { reloadReport: () => void } {
   const runtime = useRuntime();
   const isFocused = useIsFocused();
-  const revision = useAppState((state) => (isFocused ? state.historyRevision : null));
+  const revision = useAppState((state) => (isFocused && !isPaused ? state.historyRevision : null));
   const [result, setResult] = useState<ReportState<Report>>({ report: null, hasFailed: false });
   // Each new object starts a read.
   const [query, setQuery] = useState({ request });

@@ -10,6 +10,8 @@ export interface Device {
   playHaptic(kind: HapticKind): void;
   /** Speaks `message` if a screen reader is running. */
   announceMessage(message: string): void;
+  /** How long to show a timed control: `defaultMs`, or longer for assistive technology. */
+  getAccessibleTimeout(defaultMs: number): Promise<number>;
   /** Themes what the system draws: pickers, the keyboard and the window behind the app. */
   applyAppearance(appearance: Appearance, backgroundColor: string): void;
   openSystemSettings(page: SettingsPage): Promise<void>;

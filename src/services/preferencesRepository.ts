@@ -1,15 +1,10 @@
-import type { GoalPeriod, Preferences, Profile, QuickAmount, Settings } from '@/domain/model';
-
-export type ProfileChanges = Partial<Pick<Profile, 'name' | 'avatarColor' | 'unit'>>;
+import type { Preferences, Reminder, Settings } from '@/domain/model';
 
 export interface PreferencesRepository {
   /** Before onboarding, returns no profile and the default settings. */
   get(): Promise<Preferences>;
-  /** Replaces the profile, settings, goals and quick amounts in one transaction. */
-  put(preferences: Preferences): Promise<void>;
-  updateProfile(changes: ProfileChanges): Promise<void>;
+  /** Replaces each part that `changes` contains and inserts `newReminders`, in one transaction. */
+  put(changes: Partial<Preferences>, newReminders?: readonly Reminder[]): Promise<void>;
+  /** Sets only the given fields. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
-  /** Inserts or updates the period for its day, deletes later periods and returns all periods. */
-  putGoal(period: GoalPeriod): Promise<GoalPeriod[]>;
-  replaceQuickAmounts(quickAmounts: readonly QuickAmount[]): Promise<void>;
 }

@@ -1,11 +1,18 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { SheetHost } from '@/components/sheet/SheetHost';
+import { TouchGuard } from '@/components/TouchGuard';
 import { useAppState } from '@/store/hooks';
 import { usePalette } from '@/theme/styles';
 import { LoadFailureScreen } from '@/screens/errors/LoadFailureScreen';
-import { Notices } from './Notices';
+import { SHEET_ROUTE_NAMES } from './sheetRoutes';
+
+/** `Sheet` draws its own scrim and animates itself. */
+const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  gestureEnabled: false,
+} as const;
 
 export function RootLayout(): ReactNode {
   const loadStatus = useAppState((state) => state.loadStatus);
@@ -19,10 +26,8 @@ export function RootLayout(): ReactNode {
   if (loadStatus !== 'ready') return <LoadFailureScreen failure={loadStatus} />;
   return (
     <>
-      <SheetHost>
-        <RootStack />
-      </SheetHost>
-      <Notices />
+      <RootStack />
+      <TouchGuard />
     </>
   );
 }
@@ -41,6 +46,9 @@ function RootStack(): ReactNode {
         <Stack.Protected guard={hasProfile}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="reminder" />
+          {SHEET_ROUTE_NAMES.map((name) => (
+            <Stack.Screen key={name} name={name} options={SHEET_OPTIONS} />
+          ))}
         </Stack.Protected>
         <Stack.Protected guard={!hasProfile}>
           <Stack.Screen name="(onboarding)/welcome" />

@@ -1,10 +1,12 @@
-import { router } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
-import { type ReactNode, useEffect } from 'react';
-import { useSheetActions } from '@/components/sheet/SheetHost';
-import { type Tab, TabBar } from '@/components/TabBar';
-import { useRuntime } from '@/store/hooks';
-import { DoubleTapGuard } from './DoubleTapGuard';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Fade } from '@/components/Fade';
+import { type Tab, TabBar, useTabBarClearance } from '@/components/TabBar';
+import { FloatingToast } from '@/features/toast/FloatingToast';
+import { SPACING } from '@/theme/metrics';
+import { useOpenTodayOnNotificationTap } from './useOpenTodayOnNotificationTap';
 
 const TABS: readonly Tab[] = [
   { name: 'index', label: 'Today', icon: 'water-outline', selectedIcon: 'water' },
@@ -20,40 +22,39 @@ const TABS: readonly Tab[] = [
 ];
 
 export function TabsLayout(): ReactNode {
-  useOpenTodayOnNotificationTap();
+  // The tabs stay visible beneath a sheet, where screen readers must not reach them.
+  const isFocused = useIsFocused();
   return (
-    <>
-      <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <View aria-hidden={!isFocused} collapsable={false} style={styles.container}>
+      <Tabs tabBar={(props) => <TabsOverlay {...props} />} screenOptions={{ headerShown: false }}>
         {TABS.map(({ name }) => (
           <Tabs.Screen key={name} name={name} />
         ))}
       </Tabs>
-      <DoubleTapGuard />
+    </View>
+  );
+}
+
+function TabsOverlay({ state, navigation }: BottomTabBarProps): ReactNode {
+  const clearance = useTabBarClearance();
+  useOpenTodayOnNotificationTap(navigation);
+  // The toast slides in beneath the tab bar, so it cannot take a tap that is meant for a tab.
+  return (
+    <>
+      <Fade
+        edge="bottom"
+        color="page"
+        height={clearance + SPACING.lg}
+        opaqueHeight={clearance / 2}
+      />
+      <FloatingToast />
+      <TabBar
+        tabs={TABS}
+        selectedName={state.routes[state.index]?.name}
+        onSelect={(name) => navigation.navigate(name)}
+      />
     </>
   );
 }
 
-function renderTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  return (
-    <TabBar
-      tabs={TABS}
-      selectedName={state.routes[state.index]?.name}
-      onSelect={(name) => navigation.navigate(name)}
-    />
-  );
-}
-
-function useOpenTodayOnNotificationTap(): void {
-  const { store } = useRuntime();
-  const { closeSheet } = useSheetActions();
-  useEffect(
-    () =>
-      store.subscribe((current, previous) => {
-        if (current.lastOpenPressId === previous.lastOpenPressId) return;
-        closeSheet();
-        if (router.canDismiss()) router.dismissTo('/');
-        else router.navigate('/');
-      }),
-    [store, closeSheet],
-  );
-}
+const styles = StyleSheet.create({ container: { flex: 1 } });

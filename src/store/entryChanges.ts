@@ -1,34 +1,27 @@
 import { applyEntryChange, type EntryChange } from '@/domain/entries';
-import { showMessage } from './notices';
 import type { Runtime } from './runtime';
 import { hasDayChanged, refreshToday } from './today';
 
-/**
- * Shows `change` immediately and then runs `write`. If the write fails, the change is reverted and
- * `errorMessage` is shown. Returns whether the change was stored.
- */
-export async function commitEntryChange(
+/** Shows `change` immediately and then runs `write`. If that rejects, the change is removed again. */
+export async function commitEntryChange<Result>(
   runtime: Runtime,
   change: EntryChange,
-  errorMessage: string,
-  write: () => Promise<void>,
-): Promise<boolean> {
+  write: () => Promise<Result>,
+): Promise<Result> {
   const { store } = runtime;
   store.setState((state) => ({ pendingEntryChanges: [...state.pendingEntryChanges, change] }));
   // Queued before the write, so that its confirmation reports the new day's total.
   if (hasDayChanged(runtime)) void refreshToday(runtime);
   try {
-    await write();
-  } catch {
+    const result = await write();
+    applyStoredChange(runtime, change);
+    return result;
+  } catch (error) {
     store.setState((state) => ({
       pendingEntryChanges: state.pendingEntryChanges.filter((pending) => pending !== change),
     }));
-    showMessage(runtime, 'error', errorMessage);
-    refreshAfterLastChange(runtime);
-    return false;
+    throw error;
   }
-  applyStoredChange(runtime, change);
-  return true;
 }
 
 /** Updates the state after the database has stored `change`. */
@@ -38,10 +31,9 @@ export function applyStoredChange(runtime: Runtime, change: EntryChange): void {
     pendingEntryChanges: state.pendingEntryChanges.filter((pending) => pending !== change),
     historyRevision: state.historyRevision + 1,
   }));
-  refreshAfterLastChange(runtime);
-}
 
-/** A burst of taps causes one refresh, so reads do not delay the queued writes. */
-function refreshAfterLastChange(runtime: Runtime): void {
-  if (runtime.store.getState().pendingEntryChanges.length === 0) void refreshToday(runtime);
+  // An update may have moved its entry from an earlier day.
+  const affectsOnlyToday =
+    change.kind !== 'update' && change.entry.dayKey === runtime.store.getState().today;
+  if (!affectsOnlyToday) void refreshToday(runtime);
 }

@@ -1,12 +1,9 @@
-import { getNextMidnight } from '@/domain/days';
+import { getNextMinute } from '@/domain/days';
 import { loadStoredData } from './loading';
 import { handleNotificationAction } from './reminders/notificationActions';
 import { syncReminders, watchReminderInputs } from './reminders/sync';
 import type { Runtime } from './runtime';
 import { hasDayChanged, refreshToday } from './today';
-
-/** Timers ignore changes to the clock and time zone, so the date is also checked this often. */
-const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
 /** Loads the stored data and keeps it current for the lifetime of the JavaScript runtime. */
 export function startRuntime(runtime: Runtime): Promise<void> {
@@ -32,25 +29,23 @@ async function handleResume(runtime: Runtime): Promise<void> {
 }
 
 async function syncWithClock(runtime: Runtime): Promise<void> {
-  const { device, repository, store } = runtime;
+  const { device, logger, repository, store } = runtime;
+  store.setState({ nowMs: Date.now() });
   if (device.getChangedTimeZone() !== null) {
     await repository.waitUntilIdle();
     // If the restart fails, the app continues in the old zone and the next check tries again.
-    await device.restartApp().catch(() => undefined);
+    await device.restartApp().catch((error) => logger.logError('restartApp', error));
   }
   if (store.getState().loadStatus === 'ready' && hasDayChanged(runtime)) {
     await refreshToday(runtime);
   }
 }
 
+/** Runs at the start of every minute, which includes midnight. */
 function scheduleClockCheck(runtime: Runtime): void {
-  const now = new Date();
-  const msUntilMidnight = getNextMidnight(now).getTime() - now.getTime();
-  setTimeout(
-    () => {
-      void syncWithClock(runtime);
-      scheduleClockCheck(runtime);
-    },
-    Math.min(msUntilMidnight, CLOCK_CHECK_INTERVAL_MS),
-  );
+  const delayMs = getNextMinute(new Date()).getTime() - Date.now();
+  setTimeout(() => {
+    void syncWithClock(runtime);
+    scheduleClockCheck(runtime);
+  }, delayMs);
 }

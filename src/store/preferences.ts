@@ -1,44 +1,78 @@
-import { toDayKey } from '@/domain/days';
-import { createId } from '@/domain/ids';
-import type { Goal, Settings } from '@/domain/model';
-import { createQuickAmounts } from '@/domain/quickAmounts';
-import type { ProfileChanges } from '@/services/preferencesRepository';
+import { ALL_DAYS, getDayKey, toDayKey } from '@/domain/days';
+import { applyGoalChange, findGoalForDay } from '@/domain/goals';
+import type { Goal, Preferences, Profile, Settings, Unit } from '@/domain/model';
 import { attemptTask } from './attemptTask';
 import type { Runtime } from './runtime';
+import { selectProfile } from './selectors';
 import { refreshToday } from './today';
 
-const SAVE_CHANGE_ERROR = 'Couldn’t save that change. Please try again.';
-
-export function updateProfile(runtime: Runtime, changes: ProfileChanges): Promise<boolean> {
-  return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
-    await runtime.repository.preferences.updateProfile(changes);
-    runtime.store.setState(({ profile }) => ({ profile: profile && { ...profile, ...changes } }));
-  });
-}
+export const SAVE_CHANGE_ERROR = 'Couldn’t save that change. Please try again.';
 
 export function updateSettings(runtime: Runtime, changes: Partial<Settings>): Promise<boolean> {
-  return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
+  return enqueueChange(runtime, 'updateSettings', async () => {
     await runtime.repository.preferences.updateSettings(changes);
     runtime.store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
   });
 }
 
-/** Applies `goal` from today onward. */
-export function setDailyGoal(runtime: Runtime, goal: Goal): Promise<boolean> {
-  return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
-    const now = new Date();
-    const period = { ...goal, id: createId(now), effectiveFrom: toDayKey(now) };
-    const goals = await runtime.repository.preferences.putGoal(period);
-    runtime.store.setState((state) => ({ goals, historyRevision: state.historyRevision + 1 }));
-    await refreshToday(runtime);
+export function updateProfile(
+  runtime: Runtime,
+  changes: Partial<Pick<Profile, 'name' | 'avatarColor'>>,
+): Promise<boolean> {
+  return enqueueChange(runtime, 'updateProfile', () =>
+    putPreferences(runtime, {
+      profile: { ...selectProfile(runtime.store.getState()), ...changes },
+    }),
+  );
+}
+
+/** Applies `goalMl` from today onward. */
+export function setDailyGoal(runtime: Runtime, goalMl: number): Promise<boolean> {
+  return enqueueChange(runtime, 'setDailyGoal', () =>
+    putGoalAndUnit(runtime, { goalMl, unit: selectProfile(runtime.store.getState()).unit }),
+  );
+}
+
+/** The goal keeps its ml, and is judged in `unit` from today onward. */
+export function setUnit(runtime: Runtime, unit: Unit): Promise<boolean> {
+  return enqueueChange(runtime, 'setUnit', async () => {
+    const state = runtime.store.getState();
+    if (unit === selectProfile(state).unit) return;
+    const { goalMl } = findGoalForDay(state.goals, toDayKey(new Date()));
+    await putGoalAndUnit(runtime, { goalMl, unit });
   });
 }
 
-/** `amountsMl` is the complete list, in display order. */
-export function setQuickAmounts(runtime: Runtime, amountsMl: readonly number[]): Promise<boolean> {
-  return attemptTask(runtime, SAVE_CHANGE_ERROR, async () => {
-    const quickAmounts = createQuickAmounts(amountsMl, new Date());
-    await runtime.repository.preferences.replaceQuickAmounts(quickAmounts);
-    runtime.store.setState({ quickAmounts });
+/** Must run in `preferencesQueue` if `changes` derives from the state. */
+export async function putPreferences(
+  { repository, store }: Runtime,
+  changes: Partial<Preferences>,
+): Promise<void> {
+  await repository.preferences.put(changes);
+  store.setState(changes);
+}
+
+function enqueueChange(
+  runtime: Runtime,
+  operation: string,
+  task: () => Promise<void>,
+): Promise<boolean> {
+  return attemptTask(runtime, operation, SAVE_CHANGE_ERROR, () =>
+    runtime.preferencesQueue.enqueue(task),
+  );
+}
+
+async function putGoalAndUnit(runtime: Runtime, goal: Goal): Promise<void> {
+  const { repository, store } = runtime;
+  const now = new Date();
+  const dayTotals = await repository.statistics.listDayTotals(ALL_DAYS);
+  const profile = selectProfile(store.getState());
+  const goals = applyGoalChange(store.getState().goals, goal, {
+    now,
+    onboardingDay: getDayKey(profile.createdAt),
+    loggedDays: dayTotals.map(({ dayKey }) => dayKey),
   });
+  await putPreferences(runtime, { profile: { ...profile, unit: goal.unit }, goals });
+  store.setState(({ historyRevision }) => ({ historyRevision: historyRevision + 1 }));
+  await refreshToday(runtime);
 }

@@ -1,20 +1,26 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { toDayKey } from '@/domain/days';
-import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 import type { Services } from '@/services/services';
+import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
 import { type AppState, createInitialState } from './state';
+import type { RecentChange } from './undo';
 
 /** The first parameter of every action. It has no React dependency, so actions run headless too. */
 export interface Runtime extends Services {
   store: StoreApi<AppState>;
+  /** Runs changes to the preferences in turn, so that each applies to the result of the last. */
+  preferencesQueue: TaskQueue;
   reminderSyncQueue: TaskQueue;
+  /** The changes that Undo can revert, oldest first. */
+  undoStack: RecentChange[];
 }
 
 export function createRuntime(services: Services): Runtime {
-  const initialState = createInitialState(services.device.getLocale(), toDayKey(new Date()));
+  const initialState = createInitialState(services.device.getLocale(), new Date());
   return {
     ...services,
     store: createStore(() => initialState),
+    preferencesQueue: createTaskQueue(),
     reminderSyncQueue: createTaskQueue(),
+    undoStack: [],
   };
 }

@@ -1,12 +1,30 @@
-import { applyEntryChange, sumAmounts } from '@/domain/entries';
+import { applyEntryChange, type EntryChange } from '@/domain/entries';
 import { findGoalForDay, isGoalMet } from '@/domain/goals';
-import type { DeviceLocale, Goal, Unit, WaterEntry } from '@/domain/model';
+import { type Intake, sumEntries } from '@/domain/intake';
+import type { DayKey, DeviceLocale, Goal, Profile, Unit, WaterEntry } from '@/domain/model';
+import { addAmountUsage, type AmountUsage } from '@/domain/preferredAmounts';
 import { type DayProgress, getDayProgress } from '@/domain/progress';
+import { memoizeLast } from '@/utils/memoizeLast';
 import type { AppState } from './state';
 
 /** The device's conventions, with the user's unit and first day of the week applied. */
 export interface DisplayFormat extends DeviceLocale {
   unit: Unit;
+}
+
+// Selectors run on every state change, so those that visit all of today's entries are memoized.
+const applyPendingChanges = memoizeLast(
+  (entries: WaterEntry[], changes: readonly EntryChange[], today: DayKey) =>
+    changes.reduce((result, change) => applyEntryChange(result, change, today), entries),
+);
+const sumTodayEntries = memoizeLast(sumEntries);
+const sumStoredEntries = memoizeLast(sumEntries);
+const addTodayUsage = memoizeLast(addAmountUsage);
+
+/** For code that runs only after onboarding. */
+export function selectProfile({ profile }: AppState): Profile {
+  if (!profile) throw new Error('selectProfile requires a completed onboarding');
+  return profile;
 }
 
 export function selectUnit(state: AppState): Unit {
@@ -18,16 +36,18 @@ export function selectDisplayFormat(state: AppState): DisplayFormat {
   return { ...state.locale, weekStart, unit: selectUnit(state) };
 }
 
-/** Includes changes whose writes are still in progress. Unordered. */
+/** Includes changes whose writes are still in progress. Newest first. */
 export function selectTodayEntries(state: AppState): WaterEntry[] {
-  return state.pendingEntryChanges.reduce(
-    (entries, change) => applyEntryChange(entries, change, state.today),
-    state.storedTodayEntries,
-  );
+  return applyPendingChanges(state.storedTodayEntries, state.pendingEntryChanges, state.today);
 }
 
-export function selectTodayTotal(state: AppState): number {
-  return sumAmounts(selectTodayEntries(state));
+export function selectTodayIntake(state: AppState): Intake {
+  return sumTodayEntries(selectTodayEntries(state));
+}
+
+/** Most logged first, then most recently logged. */
+export function selectAmountUsage(state: AppState): AmountUsage[] {
+  return addTodayUsage(state.usageBeforeToday, selectTodayEntries(state));
 }
 
 export function selectTodayGoal(state: AppState): Goal {
@@ -35,15 +55,14 @@ export function selectTodayGoal(state: AppState): Goal {
 }
 
 export function selectTodayProgress(state: AppState): DayProgress {
-  return getDayProgress(selectTodayTotal(state), selectTodayGoal(state), selectUnit(state));
+  return getDayProgress(selectTodayIntake(state), selectTodayGoal(state), selectUnit(state));
 }
 
 export function selectIsTodayMet(state: AppState): boolean {
-  return isGoalMet(selectTodayTotal(state), selectTodayGoal(state));
+  return isGoalMet(selectTodayIntake(state), selectTodayGoal(state));
 }
 
-export function selectCurrentStreak(state: AppState): number | null {
-  if (state.streakBeforeToday === null) return null;
+export function selectCurrentStreak(state: AppState): number {
   return state.streakBeforeToday + (selectIsTodayMet(state) ? 1 : 0);
 }
 
@@ -57,5 +76,5 @@ export function selectIsPausedToday(state: AppState): boolean {
 
 /** Uses stored entries only, so a reminder sync starts after a drink's write and not during its tap. */
 export function selectIsStoredTotalMet(state: AppState): boolean {
-  return isGoalMet(sumAmounts(state.storedTodayEntries), selectTodayGoal(state));
+  return isGoalMet(sumStoredEntries(state.storedTodayEntries), selectTodayGoal(state));
 }

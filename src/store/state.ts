@@ -1,66 +1,53 @@
+import { toDayKey } from '@/domain/days';
 import type { EntryChange } from '@/domain/entries';
-import type { DayKey, DeviceLocale, Preferences, Reminder, WaterEntry } from '@/domain/model';
+import type { DayKey, DeviceLocale, Preferences, WaterEntry } from '@/domain/model';
 import type { AmountUsage } from '@/domain/preferredAmounts';
-import type { ReminderPlan } from '@/domain/reminders/plan';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import type { OpenFailure } from '@/services/repository';
+import type { DayTotal } from '@/domain/statistics';
+import { INITIAL_LOAD_STATE, type LoadState } from './loadState';
+import { INITIAL_REMINDER_STATE, type ReminderState } from './reminders/state';
+import type { Toast } from './toasts';
 
-export type LoadStatus = 'loading' | 'ready' | OpenFailure;
-
-/** A notice replaces the live notice with the same `key`, and no other. */
-export type Notice = { key: string } & (
-  | { kind: 'logged'; entries: WaterEntry[] }
-  | { kind: 'deleted'; entry: WaterEntry }
-  | { kind: 'error' | 'info'; message: string }
-);
-
-export interface AppState extends Preferences {
-  loadStatus: LoadStatus;
-  locale: DeviceLocale;
+/** Earlier days are summarized apart from today's entries, so a quick add needs no read. */
+export interface TodayState {
   today: DayKey;
-  /** Today's rows as the database has them, unordered. */
+  /** Today's rows as the database has them, newest first. */
   storedTodayEntries: WaterEntry[];
+  /** The number of consecutive goal-met days that end yesterday. */
+  streakBeforeToday: number;
+  usageBeforeToday: AmountUsage[];
+  /** The `RECENT_DAY_COUNT` days before today, without those that have no entries. */
+  recentDayTotals: DayTotal[];
+}
+
+export interface AppState extends LoadState, Preferences, TodayState, ReminderState {
+  locale: DeviceLocale;
+  /** The time at the latest minute boundary or resume. */
+  nowMs: number;
   /** Changes that are already on screen while their writes are in progress, oldest first. */
   pendingEntryChanges: EntryChange[];
   /** Increments when stored entries or goals change, which invalidates query results. */
   historyRevision: number;
-  /** The number of consecutive goal-met days that end yesterday. `null` until it is read. */
-  streakBeforeToday: number | null;
-  amountUsage: AmountUsage[];
-  notices: Notice[];
-  reminders: Reminder[];
-  /** The plan that the system holds, or `null` if nothing could be scheduled. */
-  scheduledPlan: ReminderPlan | null;
-  /** Reminders for which the latest sync failed. */
-  failedReminderIds: string[];
-  /** Makes the next sync skip the diff. Set at launch, on resume and after a failed sync. */
-  shouldRescheduleAll: boolean;
-  /** Changes each time the body of a notification is tapped. */
-  lastOpenPressId: string | null;
-  /** The latest button press whose failure was reported to the user. */
-  lastFailedPressId: string | null;
+  toast: Toast | null;
 }
 
-export function createInitialState(locale: DeviceLocale, today: DayKey): AppState {
+export function createInitialState(locale: DeviceLocale, now: Date): AppState {
   return {
-    loadStatus: 'loading',
+    ...INITIAL_LOAD_STATE,
+    ...INITIAL_REMINDER_STATE,
     locale,
+    nowMs: now.getTime(),
     profile: null,
     settings: DEFAULT_SETTINGS,
     goals: [],
     quickAmounts: [],
-    today,
+    today: toDayKey(now),
     storedTodayEntries: [],
+    streakBeforeToday: 0,
+    usageBeforeToday: [],
+    recentDayTotals: [],
     pendingEntryChanges: [],
     historyRevision: 0,
-    streakBeforeToday: null,
-    amountUsage: [],
-    notices: [],
-    reminders: [],
-    scheduledPlan: null,
-    failedReminderIds: [],
-    shouldRescheduleAll: true,
-    lastOpenPressId: null,
-    lastFailedPressId: null,
+    toast: null,
   };
 }

@@ -1,37 +1,36 @@
 import { shiftDay, toDayKey } from '@/domain/days';
-import type { DayKey } from '@/domain/model';
-import { type AmountUsage, USAGE_WINDOW_DAYS } from '@/domain/preferredAmounts';
+import { USAGE_WINDOW_DAYS } from '@/domain/preferredAmounts';
 import type { Repository } from '@/services/repository';
-import { showMessage } from './notices';
 import { reportReadError } from './readFailures';
 import type { Runtime } from './runtime';
+import type { TodayState } from './state';
+import { showMessage } from './toasts';
 
-export function readAmountUsage(repository: Repository, today: DayKey): Promise<AmountUsage[]> {
-  const firstDay = shiftDay(today, 1 - USAGE_WINDOW_DAYS);
-  return repository.entries.listAmountUsage({ firstDay, lastDay: today });
+/** With today, these make a week. */
+export const RECENT_DAY_COUNT = 6;
+
+export async function readTodayState({ entries, statistics }: Repository): Promise<TodayState> {
+  const today = toDayKey(new Date());
+  const lastDay = shiftDay(today, -1);
+  // Queued together, so that no write runs between them.
+  const [streakBeforeToday, usageBeforeToday, recentDayTotals, storedTodayEntries] =
+    await Promise.all([
+      statistics.countStreakEndingOn(lastDay),
+      entries.listAmountUsage({ firstDay: shiftDay(today, 1 - USAGE_WINDOW_DAYS), lastDay }),
+      statistics.listDayTotals({ firstDay: shiftDay(today, -RECENT_DAY_COUNT), lastDay }),
+      entries.listByDay(today),
+    ]);
+  return { today, streakBeforeToday, usageBeforeToday, recentDayTotals, storedTodayEntries };
 }
 
 export function hasDayChanged({ store }: Runtime): boolean {
   return store.getState().today !== toDayKey(new Date());
 }
 
-/** Updates the streak and amount usage, and moves to the new day if the date has changed. */
+/** Reads what Today shows again, for the current date. */
 export async function refreshToday(runtime: Runtime): Promise<void> {
-  const { repository, store } = runtime;
-  const today = toDayKey(new Date());
   try {
-    // Queued together, so no write can complete between these reads and the state update.
-    const [streakBeforeToday, amountUsage, newDayEntries] = await Promise.all([
-      repository.statistics.countStreakEndingOn(shiftDay(today, -1)),
-      readAmountUsage(repository, today),
-      today === store.getState().today ? null : repository.entries.listByDay(today),
-    ]);
-    store.setState((state) => ({
-      today,
-      streakBeforeToday,
-      amountUsage,
-      storedTodayEntries: newDayEntries ?? state.storedTodayEntries,
-    }));
+    runtime.store.setState(await readTodayState(runtime.repository));
   } catch (error) {
     if (reportReadError(runtime, 'refreshToday', error)) return;
     showMessage(runtime, 'error', 'Couldn’t read your latest drinks.');

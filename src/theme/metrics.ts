@@ -14,8 +14,9 @@ export const CARD_PADDING = 18;
 export const MAX_CONTENT_WIDTH = 640;
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 52;
-/** Android's limit for the gap between the two taps of a double tap. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+export const TOAST_HEIGHT = 48;
+/** Between the toast and the tab bar. */
+export const TOAST_GAP = 6;
 
 export const MAX_FONT_SCALE = 2;
 /** The font scale limit for text in a fixed grid, such as the calendar and chart axes. */

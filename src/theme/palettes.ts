@@ -12,8 +12,10 @@ const LIGHT_PALETTE = {
   accentTint: '#E8F3FF',
   headerGradient: '#A8D4FF',
   waterTop: '#35B4FF',
+  waterMiddle: '#1A8EEB',
   waterBottom: '#0068D6',
   waterMuted: '#8FC8FF',
+  emptyGlyph: '#CFE6FF',
   onWater: '#FFFFFF',
   switchOn: '#0088FF',
   switchThumb: '#FFFFFF',
@@ -23,8 +25,13 @@ const LIGHT_PALETTE = {
   warningTint: '#FFF0E1',
   danger: '#C9181D',
   dangerTint: '#FFE8E8',
+  toast: '#2C2C2E',
+  onToast: '#FFFFFF',
+  toastAccent: '#7CC4FF',
+  toastDanger: '#FF9A9C',
   scrim: 'rgba(0, 0, 0, 0.38)',
   cardShadow: 'rgba(28, 28, 30, 0.08)',
+  buttonShadow: 'rgba(0, 104, 214, 0.28)',
   overlayShadow: 'rgba(28, 28, 30, 0.16)',
 };
 
@@ -49,6 +56,7 @@ const DARK_PALETTE: Palette = {
   accentTint: '#102B4D',
   headerGradient: '#0B3D73',
   waterMuted: '#175394',
+  emptyGlyph: '#17406F',
   success: '#30D158',
   successTint: '#173A1A',
   warning: '#FF9230',
@@ -57,6 +65,7 @@ const DARK_PALETTE: Palette = {
   dangerTint: '#451518',
   scrim: 'rgba(0, 0, 0, 0.6)',
   cardShadow: 'transparent',
+  buttonShadow: 'transparent',
   overlayShadow: 'rgba(0, 0, 0, 0.6)',
 };
 

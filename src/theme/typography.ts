@@ -46,3 +46,9 @@ export const TYPE_SCALE = {
 };
 
 export type TextVariant = keyof typeof TYPE_SCALE;
+
+/** The approximate width of a number or short label in the semibold font, without measuring it. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  const narrowCount = text.match(/[ .,/fil]/g)?.length ?? 0;
+  return fontSize * (0.62 * (text.length - narrowCount) + 0.28 * narrowCount);
+}

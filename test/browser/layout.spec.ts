@@ -1,4 +1,4 @@
-import { expect, SMALL_PHONE_VIEWPORT, test } from './support/fixtures';
+import { expect, PHONES, test } from './support/fixtures';
 import { isUncovered } from './support/geometry';
 import { tourApp } from './support/tour';
 
@@ -17,7 +17,7 @@ function listOverflowingElements(page) {
   );
 }
 
-test.use({ viewport: SMALL_PHONE_VIEWPORT });
+test.use({ phone: PHONES.smallest });
 
 test('nothing overflows horizontally at a width of 320', async ({ app, page }) => {
   await tourApp(app, async (viewName) => {

@@ -1,4 +1,4 @@
-import { expect, SMALL_PHONE_VIEWPORT, test } from './support/fixtures';
+import { expect, PHONES, test } from './support/fixtures';
 import { getCenter, isUncovered } from './support/geometry';
 
 /** Near the longest gap that a phone still treats as a double tap. */
@@ -47,7 +47,7 @@ test.describe('a double press on Save', () => {
 });
 
 test.describe('a failed write', () => {
-  test.use({ viewport: SMALL_PHONE_VIEWPORT });
+  test.use({ phone: PHONES.smallest });
 
   test.beforeEach(async ({ app }) => {
     await app.launch();

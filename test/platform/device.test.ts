@@ -49,10 +49,19 @@ describe('getLocale', () => {
     setCalendar({ uses24hourClock: false, firstWeekday: 1 });
     expect(device.getLocale()).toEqual({
       uses24HourClock: false,
+      isMonthFirst: false,
       weekStart: 0,
       decimalSeparator: ',',
       groupSeparator: '.',
     });
+  });
+
+  test.each([
+    ['US', true],
+    ['GB', false],
+  ])('in the region %s, isMonthFirst is %s', (regionCode, expected) => {
+    getLocales.mockReturnValue([{ regionCode }]);
+    expect(device.getLocale().isMonthFirst).toBe(expected);
   });
 
   test('has a default for each null field', () => {
@@ -60,12 +69,27 @@ describe('getLocale', () => {
     setCalendar({ uses24hourClock: null, firstWeekday: null });
     expect(device.getLocale()).toEqual({
       uses24HourClock: true,
+      isMonthFirst: false,
       weekStart: 1,
       decimalSeparator: '.',
       groupSeparator: '',
     });
   });
 });
+
+test.each([
+  [false, 5000],
+  [true, 60_000],
+])(
+  'with hasScreenReader=%s, a 5 s control stays for %i ms',
+  async (hasScreenReader, expectedMs) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(hasScreenReader);
+    AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementationOnce(
+      async (timeoutMs) => timeoutMs,
+    );
+    expect(await device.getAccessibleTimeout(5000)).toBe(expectedMs);
+  },
+);
 
 describe('time zone', () => {
   test('is reported after the device changes zone', () => {

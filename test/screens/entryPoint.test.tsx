@@ -2,9 +2,9 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import './support/moduleMocks';
 import { createNativeModules } from '../platform/fakes/nativeNotifications';
+import { mockNativeStorage } from '../platform/fakes/nativeStorage';
 import { FakeNotificationSystem } from '../platform/fakes/notificationSystem';
 import { describeOnPlatform } from '../platform/platforms';
-import { connectToFile } from '../standIns/sqlJsConnection';
 import { DEFAULT_NOW, flushPromises, setNow } from '../support/clock';
 import { createInstallation } from '../support/installation';
 import { buildEntry, buildFixedReminder } from '../support/records';
@@ -38,9 +38,7 @@ async function loadEntryPoint() {
     isRunningInExpoGo: () => false,
     registerRootComponent,
   }));
-  jest.doMock('expo-sqlite', () => ({
-    openDatabaseAsync: async () => connectToFile(installation.file),
-  }));
+  mockNativeStorage(installation);
   system.nativeModules = createNativeModules(system);
   Object.assign(globalThis.expo.modules, system.nativeModules);
 
@@ -57,7 +55,7 @@ test('the registered component shows the stored drinks', async () => {
   const App = await loadEntryPoint();
   const view = await renderAsync(<App />);
   await act(flushPromises);
-  expect(view.getByText('1700 ml remaining')).toBeTruthy();
+  expect(view.getByLabelText('300 / 2000 ml')).toBeTruthy();
   await view.unmountAsync();
 });
 

@@ -42,19 +42,19 @@ async function openStoredEntry(options) {
 describe('the amount', () => {
   test('Custom, a chip and Save log a drink', async () => {
     await openNewEntry();
-    await chooseOption('330 ml');
-    expect(getOption('330 ml')).toBeChecked();
+    await chooseOption('750 ml');
+    expect(getOption('750 ml')).toBeChecked();
     await submitForm();
-    expect(listEntryRows()).toEqual(['330 ml, 15:10']);
+    expect(listEntryRows()).toEqual(['750 ml, 15:10']);
   });
 
-  test('the chips are quick amounts, then logged amounts, then common sizes', async () => {
+  test('the chips are quick amounts, logged amounts and common sizes, by size', async () => {
     await openNewEntry({
       quickAmountsMl: [500],
       entries: [buildEntry(420, STORED_ENTRY.loggedAt)],
     });
     const chips = within(screen.getByLabelText('Preferred amounts')).getAllByRole('radio');
-    expect(listAccessibleNames(chips)).toEqual(['500 ml', '420 ml', '200 ml', '330 ml', '750 ml']);
+    expect(listAccessibleNames(chips)).toEqual(['200 ml', '330 ml', '420 ml', '500 ml', '750 ml']);
   });
 
   test.each([
@@ -147,7 +147,7 @@ describe('the preview line', () => {
   test('follows the chosen date', async () => {
     await openNewEntry({ entries: [buildEntry(900, '2027-01-19T09:00:00.000+01:00')] });
     await pickDate('Date', '2027-01-19');
-    expect(screen.getByText('Brings 19 Jan to 1150 / 2000 ml')).toBeOnTheScreen();
+    expect(screen.getByText('Brings Tue 19 Jan to 1150 / 2000 ml')).toBeOnTheScreen();
   });
 });
 
@@ -211,7 +211,7 @@ test('Close discards an edit', async () => {
 test('the screen behind is hidden from screen readers until the sheet closes', async () => {
   await openNewEntry();
   expect(queryHeading('Today')).toBeNull();
-  await pressButton('Close');
+  await submitForm('Close');
   expect(queryHeading('Today')).toBeOnTheScreen();
 });
 

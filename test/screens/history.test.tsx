@@ -50,7 +50,7 @@ describe('Day', () => {
 
   test("a day's entries follow the unit and the 12-hour clock", async () => {
     await openHistory({ unit: 'oz', locale: AMERICAN_LOCALE });
-    await pressButton(/^Wednesday 20 January/);
+    await pressButton(/^Wednesday, January 20/);
     expect(listEntryRows()).toEqual(['16.9 fl oz, 2:30 PM']);
   });
 
@@ -64,12 +64,12 @@ describe('Day', () => {
     expect(initials.map(({ props }) => props.children).join('')).toBe(expectedInitials);
   });
 
-  test('a drink added to a past day starts at the current time of day', async () => {
+  test('a drink added to a past day starts in the morning', async () => {
     await openHistory();
     await pressButton(/^Tuesday 5 January/);
     await pressButton('Add a drink to this day');
     await submitForm();
-    expect(listEntryRows()).toEqual(['250 ml, 15:10']);
+    expect(listEntryRows()).toEqual(['250 ml, 09:00']);
     expect(getCalendarCell('2027-01-05')).toHaveAccessibleName(/250 ml/);
   });
 

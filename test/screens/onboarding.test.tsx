@@ -38,7 +38,7 @@ test('the answers are stored', async () => {
   await pressButton('Skip');
   expect(await app.readContents()).toMatchObject({
     profile: { name: 'Maya', unit: 'oz' },
-    goals: [{ goalMl: 1893, metFromMl: 1888 }],
+    goals: [{ goalMl: 1893, unit: 'oz' }],
   });
 });
 

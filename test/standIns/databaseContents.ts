@@ -1,4 +1,4 @@
-import type { GoalPeriod, Preferences, Settings, WaterEntry } from '@/domain/model';
+import type { GoalPeriod, Preferences, Settings, Unit, WaterEntry } from '@/domain/model';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { StoredReminder } from '@/services/reminderRepository';
 import type { SqlConnection } from '../../platform/database/connection';
@@ -19,7 +19,8 @@ export interface DatabaseContents extends Omit<Preferences, 'settings'> {
 /** Omitted tables are emptied, and omitted columns take their defaults. */
 export interface PartialContents extends Partial<Omit<DatabaseContents, 'settings' | 'goals'>> {
   settings?: Partial<Settings> | null;
-  goals?: (Omit<GoalPeriod, 'metFromMl'> & { metFromMl?: number })[];
+  /** A goal's unit defaults to the profile's. */
+  goals?: (Omit<GoalPeriod, 'unit'> & { unit?: Unit })[];
 }
 
 export async function readContents(database: Database): Promise<DatabaseContents> {
@@ -45,18 +46,23 @@ export async function replaceContents(
     entries = [],
     reminders = [],
   } = contents;
+  await database.runTransaction(async (connection) => {
+    for (const table of ['Profile', 'WaterEntry', 'Snooze', 'AnsweredFiring', 'HandledPress']) {
+      await replaceRows(connection, table, []);
+    }
+    await replaceRows(connection, 'Reminder', reminders);
+    await insertEntries(connection, entries);
+  });
   await createRepository(database).preferences.put({
     profile,
     settings: { ...DEFAULT_SETTINGS, ...settings },
-    goals: goals.map((goal) => ({ metFromMl: goal.goalMl, ...goal })),
+    goals: goals.map(({ id, goalMl, effectiveFrom, unit = profile?.unit ?? 'ml' }) => ({
+      id,
+      goalMl,
+      unit,
+      effectiveFrom,
+    })),
     quickAmounts,
-  });
-  await database.runTransaction(async (connection) => {
-    await connection.execAsync(
-      'DELETE FROM WaterEntry; DELETE FROM Snooze; DELETE FROM HandledPress',
-    );
-    await replaceRows(connection, 'Reminder', reminders);
-    await insertEntries(connection, entries);
   });
 }
 

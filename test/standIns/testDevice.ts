@@ -1,10 +1,16 @@
 export const BRITISH_LOCALE = {
   uses24HourClock: true,
+  isMonthFirst: false,
   weekStart: 1,
   decimalSeparator: '.',
   groupSeparator: ',',
 };
-export const AMERICAN_LOCALE = { ...BRITISH_LOCALE, uses24HourClock: false, weekStart: 0 };
+export const AMERICAN_LOCALE = {
+  ...BRITISH_LOCALE,
+  uses24HourClock: false,
+  isMonthFirst: true,
+  weekStart: 0,
+};
 export const GERMAN_LOCALE = { ...BRITISH_LOCALE, decimalSeparator: ',', groupSeparator: '.' };
 
 export function createTestDevice(locale = BRITISH_LOCALE) {
@@ -14,6 +20,7 @@ export function createTestDevice(locale = BRITISH_LOCALE) {
     getLocale: jest.fn(() => locale),
     playHaptic: jest.fn(),
     announceMessage: jest.fn(),
+    getAccessibleTimeout: jest.fn(async (defaultMs) => defaultMs),
     applyAppearance: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
     getChangedTimeZone: jest.fn(() => null),

@@ -70,16 +70,13 @@ export function buildContents({
   };
 }
 
-export function buildGoal(goalMl) {
-  return { goalMl, metFromMl: goalMl };
-}
-
 export function buildOnboardingAnswers(overrides = {}) {
   return {
     name: null,
     unit: 'ml',
     avatarColor: '#0068D6',
-    goal: buildGoal(2000),
+    goalMl: 2000,
+    presetUnit: 'ml',
     shouldRequestPermission: false,
     ...overrides,
   };

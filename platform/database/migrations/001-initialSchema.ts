@@ -1,5 +1,5 @@
 /** True for a real `YYYY-MM-DD` date. The modifier makes SQLite normalize a day such as 02-30. */
-function buildDayCheck(expression: string): string {
+export function buildDayCheck(expression: string): string {
   return `date(${expression}, '+0 days') IS ${expression}`;
 }
 

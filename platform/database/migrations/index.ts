@@ -1,14 +1,18 @@
 import { RepositoryOpenError } from '@/services/repository';
 import { runInTransaction, type SqlConnection } from '../connection';
 import { INITIAL_SCHEMA } from './001-initialSchema';
+import { buildOunceTotalsMigration } from './002-ounceTotals';
+
+/** Returns the SQL of one upgrade that runs at `now`. */
+type Migration = (now: Date) => string;
 
 /** Index N upgrades format version N to N + 1. A released migration is never edited. */
-export const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+export const MIGRATIONS: readonly Migration[] = [() => INITIAL_SCHEMA, buildOunceTotalsMigration];
 
 /** Applies all outstanding migrations in one transaction, so a failure leaves the old format. */
 export async function migrateDatabase(
   connection: SqlConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const storedVersion = row?.user_version ?? 0;
@@ -16,8 +20,8 @@ export async function migrateDatabase(
   if (storedVersion === migrations.length) return;
 
   await runInTransaction(connection, async () => {
-    for (const migration of migrations.slice(storedVersion)) {
-      await connection.execAsync(migration);
+    for (const buildSql of migrations.slice(storedVersion)) {
+      await connection.execAsync(buildSql(new Date()));
     }
     await connection.execAsync(`PRAGMA user_version = ${migrations.length}`);
   });

@@ -1,16 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { getNextMinute } from '@/domain/days';
+import { useAppState } from '@/store/hooks';
 
-/** The current time, updated at the start of each minute while the screen has focus. */
+/** The current time, updated at the start of each minute and when the app resumes. */
 export function useCurrentMinute(): Date {
-  const [now, setNow] = useState(() => new Date());
-  useFocusEffect(
-    useCallback(() => {
-      const delayMs = getNextMinute(now).getTime() - Date.now();
-      const timeout = setTimeout(() => setNow(new Date()), Math.max(delayMs, 0));
-      return () => clearTimeout(timeout);
-    }, [now]),
-  );
-  return now;
+  const nowMs = useAppState((state) => state.nowMs);
+  return new Date(nowMs);
 }

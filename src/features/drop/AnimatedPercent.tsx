@@ -1,58 +1,46 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  type DerivedValue,
-  type SharedValue,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import type { DayProgress } from '@/domain/progress';
-import { getPercentLevel, getWaterLevel } from './dropGeometry';
-import { PercentText } from './PercentText';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { Text } from '@/components/Text';
+import type { WaterMotion } from './useWaterMotion';
 
 interface AnimatedPercentProps {
-  progress: DayProgress;
-  level: SharedValue<number>;
+  percent: number;
+  motion: WaterMotion;
   /** The height of the drop. */
   height: number;
-}
-
-/** Draws the percent on each side of the waterline, so it stays readable while the water passes. */
-export function AnimatedPercent(props: AnimatedPercentProps): ReactNode {
-  const targetLevel = getPercentLevel(getWaterLevel(props.progress.fraction));
-  const textLevel = useDerivedValue(() => withTiming(targetLevel));
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <ClippedPercent {...props} textLevel={textLevel} isSubmerged={false} />
-      <ClippedPercent {...props} textLevel={textLevel} isSubmerged />
-    </View>
-  );
-}
-
-interface ClippedPercentProps extends AnimatedPercentProps {
-  textLevel: DerivedValue<number>;
+  /** Which side of the waterline this copy shows on. Two copies stay readable as the water passes. */
   isSubmerged: boolean;
 }
 
-function ClippedPercent({
-  progress,
-  level,
+export function AnimatedPercent({
+  percent,
+  motion: { level, textLevel },
   height,
-  textLevel,
   isSubmerged,
-}: ClippedPercentProps): ReactNode {
+}: AnimatedPercentProps): ReactNode {
   // The clip box moves until one edge is on the waterline, and its content moves back.
-  const clipY = useDerivedValue(() => ((isSubmerged ? 1 : 0) - level.get()) * height);
-  const clipStyle = useAnimatedStyle(() => ({ transform: [{ translateY: clipY.get() }] }));
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (0.5 - textLevel.get()) * height - clipY.get() }],
+  const edge = isSubmerged ? 1 : 0;
+  const clipStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (edge - level.get()) * height }],
   }));
+  const contentStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (0.5 - textLevel.get() - edge + level.get()) * height }],
+  }));
+  const fontSize = height * (percent < 1000 ? 0.165 : 0.12);
 
   return (
-    <Animated.View style={[styles.clip, clipStyle]}>
+    <Animated.View aria-hidden style={[styles.clip, clipStyle]}>
       <Animated.View style={[styles.content, contentStyle]}>
-        <PercentText percent={progress.percent} height={height} isSubmerged={isSubmerged} />
+        <Text
+          variant="figure"
+          color={isSubmerged ? 'onWater' : 'accent'}
+          isCentered
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        >
+          {`${percent}%`}
+        </Text>
       </Animated.View>
     </Animated.View>
   );

@@ -1,15 +1,19 @@
 import { type ReactNode, useId } from 'react';
+import Animated, { interpolate, useAnimatedProps } from 'react-native-reanimated';
 import Svg, { ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
 import { DROP_PATH, getDropViewport, HIGHLIGHT_PATH } from './dropGeometry';
-import { BACK_WAVE, FRONT_WAVE, type WaveShape } from './waves';
+import type { WaterMotion } from './useWaterMotion';
+import { BACK_WAVE, buildWaterPath, FRONT_WAVE, type WaveShape } from './waves';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 interface DropGraphicProps {
   height: number;
-  renderWave: (shape: WaveShape, fill: string) => ReactNode;
+  motion: WaterMotion;
 }
 
-export function DropGraphic({ height, renderWave }: DropGraphicProps): ReactNode {
+export function DropGraphic({ height, motion }: DropGraphicProps): ReactNode {
   const palette = usePalette();
   const gradientId = useId();
   const clipId = useId();
@@ -33,17 +37,40 @@ export function DropGraphic({ height, renderWave }: DropGraphicProps): ReactNode
       </Defs>
       <G clipPath={`url(#${clipId})`}>
         <Path d={DROP_PATH} fill={palette.accentTint} stroke={palette.waterMuted} strokeWidth={4} />
-        {renderWave(BACK_WAVE, palette.waterMuted)}
-        {renderWave(FRONT_WAVE, `url(#${gradientId})`)}
+        <Wave motion={motion} shape={BACK_WAVE} fill={palette.waterMuted} />
+        <Wave motion={motion} shape={FRONT_WAVE} fill={`url(#${gradientId})`} />
       </G>
-      <Path
-        d={HIGHLIGHT_PATH}
-        fill="none"
-        stroke={palette.onWater}
-        strokeOpacity={0.4}
-        strokeWidth={6}
-        strokeLinecap="round"
-      />
+      <Highlight level={motion.level} color={palette.onWater} />
     </Svg>
+  );
+}
+
+interface WaveProps {
+  motion: WaterMotion;
+  shape: WaveShape;
+  fill: string;
+}
+
+function Wave({ motion: { level, phase, turbulence }, shape, fill }: WaveProps): ReactNode {
+  const animatedProps = useAnimatedProps(() => ({
+    d: buildWaterPath(shape, level.get(), phase.get(), turbulence.get()),
+  }));
+  return <AnimatedPath animatedProps={animatedProps} fill={fill} />;
+}
+
+/** Fades in once the water covers it. */
+function Highlight({ level, color }: { level: WaterMotion['level']; color: string }): ReactNode {
+  const animatedProps = useAnimatedProps(() => ({
+    strokeOpacity: interpolate(level.get(), [0.38, 0.46], [0, 0.4], 'clamp'),
+  }));
+  return (
+    <AnimatedPath
+      animatedProps={animatedProps}
+      d={HIGHLIGHT_PATH}
+      fill="none"
+      stroke={color}
+      strokeWidth={6}
+      strokeLinecap="round"
+    />
   );
 }

@@ -5,10 +5,12 @@ import Animated, {
   interpolate,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { usePalette } from '@/theme/styles';
+import { FILL_DURATION_MS } from './useWaterMotion';
 
 const PARTICLE_COUNT = 18;
 const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => {
@@ -20,14 +22,16 @@ const PARTICLES = Array.from({ length: PARTICLE_COUNT }, (_, index) => {
 
 interface GoalCelebrationProps {
   isMet: boolean;
+  /** Postpones the celebration. */
+  isPaused: boolean;
   size: number;
 }
 
 /** Plays once when `isMet` becomes true, but not for a goal that was already met on mount. */
-export function GoalCelebration({ isMet, size }: GoalCelebrationProps): ReactNode {
-  const [hasBeenUnmet, setHasBeenUnmet] = useState(!isMet);
-  if (!isMet && !hasBeenUnmet) setHasBeenUnmet(true);
-  return isMet && hasBeenUnmet ? <ParticleBurst size={size} /> : null;
+export function GoalCelebration({ isMet, isPaused, size }: GoalCelebrationProps): ReactNode {
+  const [shown, setShown] = useState({ isMet, isInitial: true });
+  if (!isPaused && isMet !== shown.isMet) setShown({ isMet, isInitial: false });
+  return shown.isMet && !shown.isInitial && <ParticleBurst size={size} />;
 }
 
 function ParticleBurst({ size }: { size: number }): ReactNode {
@@ -39,7 +43,12 @@ function ParticleBurst({ size }: { size: number }): ReactNode {
   }));
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: 1200, easing: Easing.out(Easing.quad) }));
+    progress.set(
+      withDelay(
+        FILL_DURATION_MS,
+        withTiming(1, { duration: 1200, easing: Easing.out(Easing.quad) }),
+      ),
+    );
   }, [progress]);
 
   return (

@@ -41,8 +41,13 @@ const TURBULENCE_TILT = 12;
 /** Waves flatten over this fraction of the height at both ends, so empty is empty and full is full. */
 const EDGE_FADE_RANGE = 0.15;
 
-/** The parameters are as in `WaterMotion`. The defaults give the water at rest. */
-export function buildWaterPath(shape: WaveShape, level: number, phase = 0, turbulence = 0): string {
+/** The parameters are as in `WaterMotion`. */
+export function buildWaterPath(
+  shape: WaveShape,
+  level: number,
+  phase: number,
+  turbulence: number,
+): string {
   'worklet';
   const edgeDistance = Math.max(Math.min(level, 1 - level), 0);
   const edgeFade = Math.min(edgeDistance / EDGE_FADE_RANGE, 1);

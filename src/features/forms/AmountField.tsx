@@ -10,6 +10,8 @@ import { useRuntime } from '@/store/hooks';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 
+const DIGIT_WIDTH = 33;
+
 interface AmountFieldProps {
   label: string;
   testID?: string;
@@ -51,20 +53,12 @@ export function AmountField({
           label="Decrease"
           icon="remove"
           variant="tinted"
+          allowsRapidTaps
           onPress={() => applyStep(-step)}
         />
         <View
           style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}
         >
-          <Text
-            aria-hidden
-            variant="rowTitle"
-            color="secondaryText"
-            maxFontSizeMultiplier={1}
-            style={styles.unit}
-          >
-            {unitLabel}
-          </Text>
           <TextInput
             variant="amount"
             testID={testID}
@@ -75,16 +69,37 @@ export function AmountField({
             onChangeText={(text) => onChange({ text, exactMl: null })}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={styles.input}
+            style={[styles.input, { width: getInputWidth(draft.text) }]}
           />
+          <Text
+            aria-hidden
+            variant="rowTitle"
+            color="secondaryText"
+            maxFontSizeMultiplier={1}
+            style={styles.unit}
+          >
+            {unitLabel}
+          </Text>
         </View>
-        <IconButton label="Increase" icon="add" variant="tinted" onPress={() => applyStep(step)} />
+        <IconButton
+          label="Increase"
+          icon="add"
+          variant="tinted"
+          allowsRapidTaps
+          onPress={() => applyStep(step)}
+        />
       </View>
       <View style={styles.hint}>
         {error === undefined ? children : <ErrorText message={error} />}
       </View>
     </View>
   );
+}
+
+/** Digits are tabular, so the input fits its text without being measured. */
+function getInputWidth(text: string): number {
+  const separatorCount = text.match(/[., ]/g)?.length ?? 0;
+  return Math.max(text.length - separatorCount / 2, 2) * DIGIT_WIDTH + SPACING.xs;
 }
 
 export function AmountHint({ text }: { text: string }): ReactNode {
@@ -101,24 +116,26 @@ const useStyles = createStyleHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: 2,
   },
   field: {
     flex: 1,
-    maxWidth: 230,
+    maxWidth: 240,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
     borderRadius: RADIUS.tile,
     borderWidth: 2,
     borderColor: 'transparent',
   },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
-  // The input covers the unit, so a tap anywhere in the field focuses it.
-  unit: { position: 'absolute', bottom: SPACING.xs, alignSelf: 'center' },
+  unit: { flexShrink: 0, marginBottom: 10 },
   input: {
-    width: '100%',
-    height: 88,
-    paddingTop: 0,
-    paddingBottom: 20,
+    flexShrink: 1,
+    minWidth: 0,
+    height: 68,
+    padding: 0,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',
   },

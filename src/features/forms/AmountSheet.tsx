@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod/v3';
 import { FormActions } from '@/components/FormActions';
-import { Sheet } from '@/components/sheet/Sheet';
-import { useSheetActions } from '@/components/sheet/SheetHost';
-import { type AmountDraft, createAmountDraft, type ParsedAmount } from '@/domain/amountInput';
+import { Sheet } from '../sheet/Sheet';
+import { type AmountDraft, createAmountDraft } from '@/domain/amountInput';
 import type { AmountLimits } from '@/domain/amounts';
 import type { Validation } from '@/domain/model';
 import { useDisplayFormat } from '@/store/hooks';
+import { useSheet } from '../sheet/useSheet';
 import { AmountField, AmountHint } from './AmountField';
 import { createFieldSchema, useSchemaForm } from './useSchemaForm';
 import { useSubmitOnce } from './useSubmitOnce';
@@ -17,9 +17,9 @@ interface AmountSheetProps {
   hint: string;
   initialMl: number;
   limits: AmountLimits;
-  validate: (draft: AmountDraft) => Validation<ParsedAmount>;
-  /** `isEdited` is `false` if the user never typed or stepped. Resolves to whether it was stored. */
-  onSave: (amount: ParsedAmount, isEdited: boolean) => Promise<boolean>;
+  validate: (draft: AmountDraft) => Validation<number>;
+  /** Resolves to whether it was stored. */
+  onSave: (amountMl: number) => Promise<boolean>;
 }
 
 /** A sheet whose only field is an amount. */
@@ -32,7 +32,8 @@ export function AmountSheet({
   onSave,
 }: AmountSheetProps): ReactNode {
   const format = useDisplayFormat();
-  const submitOnce = useSubmitOnce(useSheetActions().closeSheet);
+  const sheet = useSheet();
+  const submitOnce = useSubmitOnce(sheet.closeSheet);
   const { control, handleSubmit } = useSchemaForm(
     z.object({ amount: createFieldSchema(validate) }),
     {
@@ -40,12 +41,10 @@ export function AmountSheet({
     },
   );
   const { field, fieldState } = useController({ control, name: 'amount' });
-  const saveAmount = handleSubmit(({ amount }) =>
-    submitOnce(() => onSave(amount, field.value.exactMl === null)),
-  );
+  const saveAmount = handleSubmit(({ amount }) => submitOnce(() => onSave(amount)));
 
   return (
-    <Sheet title={title} footer={<FormActions onSave={saveAmount} />}>
+    <Sheet controller={sheet} title={title} footer={<FormActions onSave={saveAmount} />}>
       <AmountField
         label={title}
         draft={field.value}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { absorbTouches } from '@/components/TouchGuard';
 
 type SubmitOnce = (action: () => Promise<boolean>) => Promise<void>;
 
@@ -11,7 +12,12 @@ export function useSubmitOnce(onSuccess?: () => void): SubmitOnce {
   return async (action) => {
     if (isLocked.current) return;
     isLocked.current = true;
-    if (await action()) onSuccess?.();
-    else isLocked.current = false;
+    if (await action()) {
+      // After a slow write, the form leaves long after its button was pressed.
+      absorbTouches();
+      onSuccess?.();
+    } else {
+      isLocked.current = false;
+    }
   };
 }

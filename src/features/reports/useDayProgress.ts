@@ -10,5 +10,5 @@ export type GetDayProgress = (day: DayTotal) => DayProgress;
 export function useDayProgress(): GetDayProgress {
   const goals = useAppState((state) => state.goals);
   const unit = useAppState(selectUnit);
-  return ({ dayKey, totalMl }) => getDayProgress(totalMl, findGoalForDay(goals, dayKey), unit);
+  return (day) => getDayProgress(day, findGoalForDay(goals, day.dayKey), unit);
 }

@@ -1,57 +1,49 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { formatDay } from '@/domain/dateFormat';
-import { sumAmounts } from '@/domain/entries';
+import { describeDay } from '@/domain/dateFormat';
 import { findGoalForDay } from '@/domain/goals';
-import type { DayKey } from '@/domain/model';
+import { replaceInIntake } from '@/domain/intake';
+import type { DayKey, WaterEntry } from '@/domain/model';
 import { formatProgress, getDayProgress } from '@/domain/progress';
-import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { selectTodayEntries } from '@/store/selectors';
-import { SPACING } from '@/theme/metrics';
 import { DropGlyph } from '@/features/drop/DropGlyph';
+import { readDayTotal } from '@/queries/entries';
+import { useReport } from '@/queries/useReport';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
+import { SPACING } from '@/theme/metrics';
 
 interface DayTotalPreviewProps {
   dayKey: DayKey;
   /** `null` while the typed amount is invalid. */
   amountMl: number | null;
-  editedEntryId: string | undefined;
+  editedEntry: WaterEntry | null;
+  /** Freezes the stored total, which is about to include this entry. */
+  isSubmitted: boolean;
 }
 
 export function DayTotalPreview({
   dayKey,
   amountMl,
-  editedEntryId,
+  editedEntry,
+  isSubmitted,
 }: DayTotalPreviewProps): ReactNode {
-  const { repository, store } = useRuntime();
   const format = useDisplayFormat();
   const today = useAppState((state) => state.today);
   const goal = useAppState((state) => findGoalForDay(state.goals, dayKey));
-  // A snapshot: live entries would count the drink twice between Save and the sheet closing.
-  const [day, setDay] = useState(() => ({
-    dayKey: today,
-    entries: selectTodayEntries(store.getState()),
-  }));
+  const storedTotal = useReport(readDayTotal, dayKey, { isPaused: isSubmitted }).report;
+  if (amountMl === null || storedTotal?.dayKey !== dayKey) return null;
 
-  useEffect(() => {
-    if (day.dayKey === dayKey) return;
-    // If the read fails the preview stays hidden, and saving does not depend on it.
-    repository.entries.listByDay(dayKey).then(
-      (entries) => setDay({ dayKey, entries }),
-      () => undefined,
-    );
-  }, [repository, dayKey, day.dayKey]);
-
-  if (amountMl === null || day.dayKey !== dayKey) return null;
-
-  const otherEntries = day.entries.filter(({ id }) => id !== editedEntryId);
-  const progress = getDayProgress(sumAmounts(otherEntries) + amountMl, goal, format.unit);
-  const dayName = dayKey === today ? 'today' : formatDay(dayKey, 'd MMM');
+  const replacedMl = editedEntry?.dayKey === dayKey ? editedEntry.amountMl : 0;
+  const progress = getDayProgress(
+    replaceInIntake(storedTotal, replacedMl, amountMl),
+    goal,
+    format.unit,
+  );
   return (
     <View style={styles.row}>
       <DropGlyph height={20} fraction={progress.fraction} />
       <Text variant="caption" color="secondaryText" style={styles.text}>
-        {`Brings ${dayName} to ${formatProgress(progress, format)}`}
+        {`Brings ${describeDay(dayKey, today, format)} to ${formatProgress(progress, format)}`}
       </Text>
     </View>
   );

@@ -1,121 +1,55 @@
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { z } from 'zod/v3';
-import { FormActions } from '@/components/FormActions';
-import { ErrorText } from '@/components/FormRow';
-import { Sheet } from '@/components/sheet/Sheet';
-import { useSheetActions } from '@/components/sheet/SheetHost';
-import {
-  type AmountDraft,
-  createAmountDraft,
-  type ParsedAmount,
-  validateAmountDraft,
-} from '@/domain/amountInput';
 import { ENTRY_LIMITS } from '@/domain/amounts';
-import { getDayKey, toClockTime, toDayKey } from '@/domain/days';
-import type { DayKey, Validation, WaterEntry } from '@/domain/model';
-import { getDefaultAmount } from '@/domain/preferredAmounts';
-import { resolveTimeDraft, type TimeDraft, validateTimeDraft } from '@/domain/timeInput';
-import { deleteEntry, addEntry, updateEntry } from '@/store/entries';
-import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { useCurrentMinute } from '@/features/clock/useCurrentMinute';
-import { AmountField } from '@/features/forms/AmountField';
-import { createFieldSchema, useSchemaForm } from '@/features/forms/useSchemaForm';
-import { useSubmitOnce } from '@/features/forms/useSubmitOnce';
-import { DayTotalPreview } from './DayTotalPreview';
-import { EntryTimeField } from './EntryTimeField';
-import { PreferredAmounts } from './PreferredAmounts';
+import { MessageSheet } from '@/features/sheet/MessageSheet';
+import { NEW_ENTRY_SETUP, readEntryFormSetup } from '@/queries/entries';
+import { useReport } from '@/queries/useReport';
+import { useAppState } from '@/store/hooks';
+import { EntryForm } from './EntryForm';
 
-interface EntrySheetProps {
-  /** The entry to edit. Without one, the sheet adds a drink. */
-  entry?: WaterEntry;
-  initialAmountMl?: number;
-  initialDay?: DayKey;
+/** A link can carry any text, so an invalid parameter counts as absent. */
+const PARAMS_SCHEMA = z.object({
+  id: z.string().optional().catch(undefined),
+  day: z.string().date().optional().catch(undefined),
+  amountMl: z.coerce
+    .number()
+    .int()
+    .min(ENTRY_LIMITS.minMl)
+    .max(ENTRY_LIMITS.maxMl)
+    .optional()
+    .catch(undefined),
+});
+
+/** Edits the entry `id`, or adds one that starts at `amountMl` on `day`. */
+export function EntrySheet(): ReactNode {
+  const params = PARAMS_SCHEMA.parse(useLocalSearchParams());
+  return <EntryFormLoader key={JSON.stringify(params)} {...params} />;
 }
 
-export function EntrySheet({ entry, initialAmountMl, initialDay }: EntrySheetProps): ReactNode {
-  const runtime = useRuntime();
-  const format = useDisplayFormat();
-  const now = useCurrentMinute();
-  const defaultAmountMl = useAppState((state) => getDefaultAmount(state.amountUsage, format.unit));
-  const submitOnce = useSubmitOnce(useSheetActions().closeSheet);
-
-  const validateAmount = (draft: AmountDraft): Validation<ParsedAmount> =>
-    validateAmountDraft(draft, ENTRY_LIMITS, format);
-  const { control, handleSubmit } = useSchemaForm(
-    z.object({
-      amount: createFieldSchema(validateAmount),
-      time: createFieldSchema((draft: TimeDraft) => validateTimeDraft(draft, new Date())),
-    }),
-    {
-      amount: createAmountDraft(entry?.amountMl ?? initialAmountMl ?? defaultAmountMl, format),
-      time: createInitialTime(entry, initialDay, now),
-    },
+function EntryFormLoader({ id, day, amountMl }: z.output<typeof PARAMS_SCHEMA>): ReactNode {
+  const today = useAppState((state) => state.today);
+  const dayKey = day ?? today;
+  // Kept once it is read, so that the form stays on screen while it closes after Delete.
+  const [setup, setSetup] = useState(id === undefined && dayKey === today ? NEW_ENTRY_SETUP : null);
+  const { report, hasFailed } = useReport(
+    readEntryFormSetup,
+    { entryId: id, dayKey },
+    { isPaused: setup !== null },
   );
-  const amount = useController({ control, name: 'amount' });
-  const time = useController({ control, name: 'time' });
+  if (report && !setup) setSetup(report);
 
-  const amountResult = validateAmount(amount.field.value);
-  const draftAmountMl = amountResult.isValid ? amountResult.value.amountMl : null;
-  const draftLoggedAt = resolveTimeDraft(time.field.value, now);
-  const timeError = time.fieldState.error?.message;
-
-  const saveEntry = handleSubmit(({ amount: { amountMl }, time: loggedAt }) =>
-    submitOnce(() =>
-      entry
-        ? updateEntry(runtime, entry, { amountMl, loggedAt })
-        : addEntry(runtime, amountMl, loggedAt),
-    ),
-  );
-  const handleDelete = entry && (() => submitOnce(() => deleteEntry(runtime, entry)));
-
-  return (
-    <Sheet
-      title={entry ? 'Edit drink' : 'Add water'}
-      footer={
-        <>
-          {/* Pinned, because the space below the time fields can be scrolled out of view. */}
-          {timeError !== undefined && <ErrorText message={timeError} />}
-          <FormActions onSave={saveEntry} onDelete={handleDelete} />
-        </>
-      }
-    >
-      <AmountField
-        testID="entry-amount"
-        label="Amount"
-        draft={amount.field.value}
-        limits={ENTRY_LIMITS}
-        format={format}
-        error={amount.fieldState.error?.message}
-        onChange={amount.field.onChange}
-      >
-        <DayTotalPreview
-          dayKey={getDayKey(draftLoggedAt)}
-          amountMl={draftAmountMl}
-          editedEntryId={entry?.id}
-        />
-      </AmountField>
-      <PreferredAmounts
-        selectedMl={draftAmountMl}
-        onSelect={(amountMl) => amount.field.onChange(createAmountDraft(amountMl, format))}
+  if (hasFailed) {
+    return (
+      <MessageSheet
+        title="Couldn’t read your drinks"
+        message="Nothing has been changed. Please try again."
       />
-      <EntryTimeField
-        draft={time.field.value}
-        loggedAt={draftLoggedAt}
-        onChange={time.field.onChange}
-      />
-    </Sheet>
-  );
-}
-
-function createInitialTime(
-  entry: WaterEntry | undefined,
-  dayKey: DayKey | undefined,
-  now: Date,
-): TimeDraft {
-  if (entry) return { kind: 'stored', loggedAt: entry.loggedAt };
-  if (dayKey && dayKey !== toDayKey(now)) {
-    return { kind: 'picked', dayKey, clockTime: toClockTime(now) };
+    );
   }
-  return { kind: 'relative', minutesAgo: 0 };
+  if (!setup) return null;
+  if (id !== undefined && !setup.entry) {
+    return <MessageSheet title="Drink not found" message="It may have been deleted." />;
+  }
+  return <EntryForm setup={setup} initialAmountMl={amountMl} />;
 }

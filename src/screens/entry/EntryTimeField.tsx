@@ -3,10 +3,11 @@ import { Chip, ChipGroup } from '@/components/Chip';
 import { FormRow } from '@/components/FormRow';
 import { PickerField, PickerPair } from '@/components/PickerField';
 import { formatShortDay } from '@/domain/dateFormat';
-import { EARLIEST_DAY, getClockTime, getDayKey } from '@/domain/days';
+import { getClockTime, getDayKey, toClockTime } from '@/domain/days';
 import type { ClockTime, DayKey, Timestamp } from '@/domain/model';
-import type { TimeDraft } from '@/domain/timeInput';
-import { useAppState } from '@/store/hooks';
+import { DAY_PARTS, type TimeDraft } from '@/domain/timeInput';
+import { useCurrentMinute } from '@/features/clock/useCurrentMinute';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { ClockTimeField } from '@/features/forms/ClockTimeField';
 
 const RELATIVE_TIMES = [
@@ -19,13 +20,24 @@ interface EntryTimeFieldProps {
   draft: TimeDraft;
   /** What `draft` currently resolves to. */
   loggedAt: Timestamp;
+  earliestDay: DayKey;
   onChange: (draft: TimeDraft) => void;
 }
 
-export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProps): ReactNode {
+export function EntryTimeField({
+  draft,
+  loggedAt,
+  earliestDay,
+  onChange,
+}: EntryTimeFieldProps): ReactNode {
+  const format = useDisplayFormat();
+  const nowTime = toClockTime(useCurrentMinute());
   const today = useAppState((state) => state.today);
   const currentDay = getDayKey(loggedAt);
   const currentTime = getClockTime(loggedAt);
+  // Another day has no relative chips, so a chip never moves an entry to today.
+  const isToday = draft.kind === 'relative' || currentDay === today;
+  const dayParts = DAY_PARTS.filter(({ clockTime }) => !isToday || clockTime <= nowTime);
 
   function pickDateTime(dayKey: DayKey, clockTime: ClockTime): void {
     onChange({ kind: 'picked', dayKey, clockTime });
@@ -34,12 +46,21 @@ export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProp
   return (
     <FormRow label="When">
       <ChipGroup label="When">
-        {RELATIVE_TIMES.map(({ text, minutesAgo }) => (
+        {isToday &&
+          RELATIVE_TIMES.map(({ text, minutesAgo }) => (
+            <Chip
+              key={text}
+              text={text}
+              isSelected={draft.kind === 'relative' && draft.minutesAgo === minutesAgo}
+              onPress={() => onChange({ kind: 'relative', minutesAgo })}
+            />
+          ))}
+        {dayParts.map(({ name, clockTime }) => (
           <Chip
-            key={text}
-            text={text}
-            isSelected={draft.kind === 'relative' && draft.minutesAgo === minutesAgo}
-            onPress={() => onChange({ kind: 'relative', minutesAgo })}
+            key={name}
+            text={name}
+            isSelected={draft.kind !== 'relative' && clockTime === currentTime}
+            onPress={() => pickDateTime(isToday ? today : currentDay, clockTime)}
           />
         ))}
       </ChipGroup>
@@ -49,8 +70,8 @@ export function EntryTimeField({ draft, loggedAt, onChange }: EntryTimeFieldProp
           label="Date"
           icon="calendar-outline"
           value={currentDay}
-          valueText={formatShortDay(currentDay, today)}
-          minimumDay={EARLIEST_DAY}
+          valueText={formatShortDay(currentDay, today, format)}
+          minimumDay={currentDay < earliestDay ? currentDay : earliestDay}
           maximumDay={currentDay > today ? currentDay : today}
           onChange={(dayKey) => pickDateTime(dayKey, currentTime)}
         />

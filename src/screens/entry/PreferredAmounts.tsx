@@ -1,35 +1,65 @@
 import { type ReactNode, useState } from 'react';
 import { Chip, ChipGroup } from '@/components/Chip';
 import { FormRow } from '@/components/FormRow';
-import { convertFromMl, formatAmount, formatAmountValue } from '@/domain/amounts';
+import { LinkButton } from '@/components/LinkButton';
+import { formatAmount, formatAmountValue, includesAmount } from '@/domain/amounts';
 import { listPreferredAmounts } from '@/domain/preferredAmounts';
-import { useDisplayFormat, useRuntime } from '@/store/hooks';
-import { selectQuickAmountsMl } from '@/store/selectors';
+import { MAX_QUICK_AMOUNT_COUNT } from '@/domain/quickAmounts';
+import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
+import { addQuickAmount } from '@/store/quickAmounts';
+import { selectAmountUsage, selectQuickAmountsMl } from '@/store/selectors';
+import { ReplaceButtonField } from './ReplaceButtonField';
 
 interface PreferredAmountsProps {
   selectedMl: number | null;
   onSelect: (amountMl: number) => void;
+  /** Shown above the chips. */
+  children: ReactNode;
 }
 
-export function PreferredAmounts({ selectedMl, onSelect }: PreferredAmountsProps): ReactNode {
-  const { store } = useRuntime();
+export function PreferredAmounts({
+  selectedMl,
+  onSelect,
+  children,
+}: PreferredAmountsProps): ReactNode {
+  const runtime = useRuntime();
   const format = useDisplayFormat();
-  // Read once, so that the chips do not reorder while the sheet is open.
-  const [amountsMl] = useState(() => {
-    const state = store.getState();
-    return listPreferredAmounts(selectQuickAmountsMl(state), state.amountUsage, format.unit);
-  });
-  const selectedQuantity = selectedMl === null ? null : convertFromMl(selectedMl, format.unit);
+  const quickAmountsMl = useAppState(selectQuickAmountsMl);
+  // Read once, so that saving an entry does not change the chips of the closing sheet.
+  const [usage] = useState(() => selectAmountUsage(runtime.store.getState()));
+  const [isReplacing, setIsReplacing] = useState(false);
+  const hasButton = selectedMl !== null && includesAmount(quickAmountsMl, selectedMl, format.unit);
+  const canKeep = selectedMl !== null && !hasButton;
+
+  if (isReplacing && canKeep) {
+    return <ReplaceButtonField newMl={selectedMl} onFinish={() => setIsReplacing(false)} />;
+  }
+
+  function keepAmount(): void {
+    if (quickAmountsMl.length >= MAX_QUICK_AMOUNT_COUNT) setIsReplacing(true);
+    else if (canKeep) void addQuickAmount(runtime, selectedMl);
+  }
 
   return (
-    <FormRow label="Preferred amounts">
+    <FormRow
+      label="Preferred amounts"
+      trailing={
+        <LinkButton
+          label={hasButton ? 'Has a button' : 'Keep as a button'}
+          icon={hasButton ? 'star' : 'star-outline'}
+          disabled={!canKeep}
+          onPress={keepAmount}
+        />
+      }
+    >
+      {children}
       <ChipGroup label="Preferred amounts">
-        {amountsMl.map((amountMl) => (
+        {listPreferredAmounts(quickAmountsMl, usage, format.unit).map((amountMl) => (
           <Chip
             key={amountMl}
             text={formatAmountValue(amountMl, format)}
             label={formatAmount(amountMl, format)}
-            isSelected={convertFromMl(amountMl, format.unit) === selectedQuantity}
+            isSelected={selectedMl !== null && includesAmount([selectedMl], amountMl, format.unit)}
             onPress={() => onSelect(amountMl)}
           />
         ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { formatLongDay } from '@/domain/dateFormat';
+import { formatDate } from '@/domain/dateFormat';
 import { toLocalDate } from '@/domain/days';
 import type { DayKey } from '@/domain/model';
 import { describeProgress } from '@/domain/progress';
@@ -47,7 +47,7 @@ export function Calendar({ report, onSelect }: CalendarProps): ReactNode {
         {days.map((day, index) => {
           const progress = getProgress(day);
           const isToday = day.dayKey === today;
-          const dayName = `${formatLongDay(day.dayKey, today)}${isToday ? ', today' : ''}`;
+          const dayName = `${formatDate(day.dayKey, 'long', today, format)}${isToday ? ', today' : ''}`;
           return (
             // Keyed by position, so paging updates the cells instead of remounting them.
             <CalendarCell

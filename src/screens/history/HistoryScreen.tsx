@@ -1,14 +1,17 @@
 import { type ReactNode, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Pager } from '@/components/Pager';
 import { EARLIEST_DAY } from '@/domain/days';
-import type { DayKey } from '@/domain/model';
+import type { DayKey, WaterEntry } from '@/domain/model';
 import { formatPeriodTitle } from '@/domain/periods';
+import { EntryListPage } from '@/features/entries/EntryListPage';
 import { getHistoryPageUnit, type HistoryKind, readHistoryReport } from '@/queries/reports';
-import { ReportPage } from '@/features/reports/ReportPage';
+import { NO_RECORDS_MESSAGE, ReportHeader } from '@/features/reports/ReportHeader';
 import { usePeriodSelection } from '@/features/reports/usePeriodSelection';
 import { useReport } from '@/queries/useReport';
+import { useDisplayFormat } from '@/store/hooks';
+import { SPACING } from '@/theme/metrics';
 import { Calendar } from './Calendar';
 import { DayEntries } from './DayEntries';
 import { MonthDays } from './MonthDays';
@@ -17,7 +20,8 @@ import { YearMonths } from './YearMonths';
 const KINDS: readonly HistoryKind[] = ['day', 'month', 'year'];
 
 export function HistoryScreen(): ReactNode {
-  const scrollRef = useRef<ScrollView>(null);
+  const listRef = useRef<FlatList<WaterEntry>>(null);
+  const format = useDisplayFormat();
   const selection = usePeriodSelection<HistoryKind>('day');
   const { selectKind, selectDay, createArrows } = selection;
   const { report, hasFailed, reloadReport } = useReport(readHistoryReport, selection.request);
@@ -25,33 +29,47 @@ export function HistoryScreen(): ReactNode {
   function openPeriod(kind: HistoryKind, dayKey: DayKey): void {
     selectKind(kind);
     selectDay(dayKey);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
-    <ReportPage
-      title="History"
-      kinds={KINDS}
-      selection={selection}
-      hasFailed={hasFailed}
-      onRetry={reloadReport}
-      scrollRef={scrollRef}
-    >
-      {report && (
-        <Card>
-          <Pager
-            title={formatPeriodTitle(getHistoryPageUnit(report.kind), report.range, report.today)}
-            arrows={createArrows(getHistoryPageUnit(report.kind), report.range, {
-              firstDay: EARLIEST_DAY,
-              lastDay: report.recordedRange.lastDay,
-            })}
+    <EntryListPage
+      listRef={listRef}
+      entries={report?.entries ?? []}
+      emptyMessage={report?.kind === 'day' ? NO_RECORDS_MESSAGE : null}
+      header={
+        <View style={styles.header}>
+          <ReportHeader
+            title="History"
+            kinds={KINDS}
+            selection={selection}
+            hasFailed={hasFailed}
+            onRetry={reloadReport}
           />
-          {report.kind === 'day' && <Calendar report={report} onSelect={selectDay} />}
-          {report.kind === 'month' && <MonthDays report={report} onOpen={openPeriod} />}
-          {report.kind === 'year' && <YearMonths report={report} onOpen={openPeriod} />}
-        </Card>
-      )}
-      {report?.kind === 'day' && <DayEntries key={report.selectedDay} report={report} />}
-    </ReportPage>
+          {report && (
+            <Card>
+              <Pager
+                title={formatPeriodTitle(
+                  getHistoryPageUnit(report.kind),
+                  report.range,
+                  report.today,
+                  format,
+                )}
+                arrows={createArrows(getHistoryPageUnit(report.kind), report.range, {
+                  firstDay: EARLIEST_DAY,
+                  lastDay: report.recordedRange.lastDay,
+                })}
+              />
+              {report.kind === 'day' && <Calendar report={report} onSelect={selectDay} />}
+              {report.kind === 'month' && <MonthDays report={report} onOpen={openPeriod} />}
+              {report.kind === 'year' && <YearMonths report={report} onOpen={openPeriod} />}
+            </Card>
+          )}
+          {report?.kind === 'day' && <DayEntries key={report.selectedDay} report={report} />}
+        </View>
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ header: { gap: SPACING.lg, marginBottom: SPACING.lg } });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { formatAmount } from '@/domain/amounts';
+import { formatQuantityWithUnit } from '@/domain/amounts';
 import { formatDay } from '@/domain/dateFormat';
 import { describeProgress } from '@/domain/progress';
 import { useDisplayFormat } from '@/store/hooks';
@@ -23,7 +23,7 @@ export function MonthDays({ report, onOpen }: TotalListProps): ReactNode {
         return {
           title,
           label: `${title}, ${describeProgress(progress, format)}`,
-          amount: formatAmount(progress.displayTotalMl, format),
+          amount: formatQuantityWithUnit(progress.totalQuantity, format),
           fraction: progress.fraction,
           barColor: progress.isMet ? 'accent' : 'waterMuted',
           hasTick: progress.isMet,

@@ -9,7 +9,7 @@ import type { DayKey } from '@/domain/model';
 import type { HistoryKind, HistoryReport } from '@/queries/reports';
 import { SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palettes';
-import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportPage';
+import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportHeader';
 
 export interface TotalListProps {
   report: HistoryReport;

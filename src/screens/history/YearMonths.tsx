@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { formatAmount } from '@/domain/amounts';
 import { formatDay } from '@/domain/dateFormat';
+import { formatIntake } from '@/domain/intake';
 import { getMonthStart } from '@/domain/periods';
 import { useDisplayFormat } from '@/store/hooks';
 import { isSelectable } from './selectable';
@@ -14,9 +14,10 @@ export function YearMonths({ report, onOpen }: TotalListProps): ReactNode {
 
   return (
     <TotalRows
-      rows={months.map(({ monthStart, totalMl }) => {
+      rows={months.map((month) => {
+        const { monthStart, totalMl } = month;
         const title = formatDay(monthStart, 'MMMM');
-        const amount = formatAmount(totalMl, format);
+        const amount = formatIntake(month, format);
         return {
           title,
           label: `${title}, ${amount}`,

@@ -26,7 +26,6 @@ export function CommonGoals({ selectedMl, format, onSelect }: CommonGoalsProps):
             text={text}
             label={`${text} ${UNIT_LABELS[format.unit]}`}
             isSelected={convertToMl(quantity, format.unit) === selectedMl}
-            // Passed as typed text, so that a goal in fl oz gets its rounding allowance.
             onPress={() => onSelect({ text, exactMl: null })}
           />
         );

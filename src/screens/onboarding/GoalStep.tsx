@@ -18,7 +18,7 @@ export function GoalStep({ form, position, onNext }: StepProps): ReactNode {
   const format = { ...locale, unit };
 
   const result = validateGoalDraft(field.value, locale);
-  const goalMl = result.isValid ? result.value.amountMl : null;
+  const goalMl = result.isValid ? result.value : null;
   const needsConversion = goalMl !== null && field.value.unit !== unit;
   const glassMl = getGlassAmount(unit);
 

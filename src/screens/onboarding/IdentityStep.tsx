@@ -4,14 +4,16 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { FormRow } from '@/components/FormRow';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { UNIT_LABELS } from '@/domain/amounts';
+import { Text } from '@/components/Text';
+import { UNIT_LABELS, UNITS, US_OUNCES_NOTE } from '@/domain/amounts';
 import type { Unit } from '@/domain/model';
+import { QuickAmountPresetField } from '@/features/forms/QuickAmountPresetField';
 import { useAppState } from '@/store/hooks';
 import { NameField } from '@/features/forms/NameField';
 import { StepPage, type StepProps } from './StepPage';
 import { validateGoalDraft } from './useOnboardingForm';
 
-const UNIT_SEGMENTS = (['ml', 'oz'] as const).map((value) => ({
+const UNIT_SEGMENTS = UNITS.map((value) => ({
   value,
   label: UNIT_LABELS[value],
 }));
@@ -20,9 +22,11 @@ export function IdentityStep({ form, position, onNext }: StepProps): ReactNode {
   const locale = useAppState((state) => state.locale);
   const name = useController({ control: form.control, name: 'name' });
   const unitField = useController({ control: form.control, name: 'unit' }).field;
+  const presetField = useController({ control: form.control, name: 'presetUnit' }).field;
 
   function changeUnit(unit: Unit): void {
     unitField.onChange(unit);
+    if (unit === 'ml') presetField.onChange('ml');
     // A refused goal has no amount to convert, so its text is read in the new unit.
     const goal = form.getValues('goal');
     if (!validateGoalDraft(goal, locale).isValid) {
@@ -39,7 +43,7 @@ export function IdentityStep({ form, position, onNext }: StepProps): ReactNode {
     <StepPage
       position={position}
       title="About you"
-      sentence="You can change both of these later."
+      sentence="You can change all of this later."
       actions={<Button label="Continue" onPress={submitStep} />}
     >
       <Card>
@@ -55,7 +59,19 @@ export function IdentityStep({ form, position, onNext }: StepProps): ReactNode {
             value={unitField.value}
             onChange={changeUnit}
           />
+          {unitField.value === 'oz' && (
+            <Text variant="caption" color="secondaryText">
+              {US_OUNCES_NOTE}
+            </Text>
+          )}
         </FormRow>
+        {unitField.value === 'oz' && (
+          <QuickAmountPresetField
+            format={{ ...locale, unit: 'oz' }}
+            value={presetField.value}
+            onChange={presetField.onChange}
+          />
+        )}
       </Card>
     </StepPage>
   );

@@ -18,10 +18,11 @@ export function NotificationStep({ form, position }: StepProps): ReactNode {
   const quietEnd = formatClockTime(DEFAULT_SETTINGS.quietEnd, format);
 
   function finishSetup(shouldRequestPermission: boolean): Promise<void> {
-    return form.handleSubmit((answers) =>
+    return form.handleSubmit(({ goal, ...answers }) =>
       submitOnce(() =>
         completeOnboarding(runtime, {
           ...answers,
+          goalMl: goal,
           avatarColor: AVATAR_COLORS.Blue,
           shouldRequestPermission,
         }),

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '@/components/BackHeader';
 import { FocusedHeading } from '@/components/FocusedHeading';
-import { Page } from '@/components/Page';
+import { FormPage } from '@/components/Page';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { InlineToast } from '@/features/toast/InlineToast';
 import { SPACING } from '@/theme/metrics';
 import type { OnboardingForm } from './useOnboardingForm';
 
@@ -37,13 +38,18 @@ export function StepPage({
 }: StepPageProps): ReactNode {
   const { stepNumber, stepCount, onBack } = position;
   return (
-    <Page
+    <FormPage
       header={
         <BackHeader onBack={onBack}>
           <ProgressBar fraction={stepNumber / stepCount} />
         </BackHeader>
       }
-      footer={actions}
+      footer={
+        <>
+          <InlineToast />
+          {actions}
+        </>
+      }
     >
       <View style={styles.introduction}>
         <Text variant="label" color="accent">{`Step ${stepNumber} of ${stepCount}`}</Text>
@@ -51,7 +57,7 @@ export function StepPage({
         <Text color="secondaryText">{sentence}</Text>
       </View>
       {children}
-    </Page>
+    </FormPage>
   );
 }
 

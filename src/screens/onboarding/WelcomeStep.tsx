@@ -3,23 +3,27 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { Page } from '@/components/Page';
+import { FormPage } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/theme/metrics';
-import { AnimatedDropGraphic } from '@/features/drop/AnimatedDropGraphic';
+import { DropGraphic } from '@/features/drop/DropGraphic';
 import { useWaterMotion } from '@/features/drop/useWaterMotion';
 import type { StepProps } from './StepPage';
 
 const DROP_TO_WINDOW_RATIO = 0.21;
 
 export function WelcomeStep({ onNext }: StepProps): ReactNode {
-  const motion = useWaterMotion(0.8, 0.2);
+  const motion = useWaterMotion(
+    { fraction: 0.2, totalMl: 400 },
+    { fraction: 0.8, totalMl: 1600 },
+    false,
+  );
   const dropHeight = Math.round(useWindowDimensions().height * DROP_TO_WINDOW_RATIO);
   return (
-    <Page hasGradient footer={<Button label="Get started" onPress={onNext} />}>
+    <FormPage hasGradient footer={<Button label="Get started" onPress={onNext} />}>
       <View style={styles.content}>
         <View style={styles.brand}>
-          <AnimatedDropGraphic motion={motion} height={dropHeight} />
+          <DropGraphic motion={motion} height={dropHeight} />
           <Text role="heading" variant="title" style={styles.name}>
             Brimful
           </Text>
@@ -39,7 +43,7 @@ export function WelcomeStep({ onNext }: StepProps): ReactNode {
           <ListRow icon="lock-closed-outline" title="No account" subtitle="Works fully offline" />
         </ListCard>
       </View>
-    </Page>
+    </FormPage>
   );
 }
 

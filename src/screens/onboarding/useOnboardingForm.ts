@@ -1,14 +1,9 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod/v3';
-import {
-  type AmountDraft,
-  createAmountDraft,
-  type ParsedAmount,
-  validateAmountDraft,
-} from '@/domain/amountInput';
+import { type AmountDraft, createAmountDraft, validateAmountDraft } from '@/domain/amountInput';
 import { GOAL_LIMITS } from '@/domain/amounts';
-import { createGoal, DEFAULT_GOAL } from '@/domain/goals';
-import type { DeviceLocale, Goal, Unit, Validation } from '@/domain/model';
+import { DEFAULT_GOAL } from '@/domain/goals';
+import type { DeviceLocale, Unit, Validation } from '@/domain/model';
 import { useAppState } from '@/store/hooks';
 import { createFieldSchema, useSchemaForm } from '@/features/forms/useSchemaForm';
 import { NAME_SCHEMA } from '@/features/forms/NameField';
@@ -19,9 +14,9 @@ interface GoalDraft extends AmountDraft {
 }
 
 export type OnboardingForm = UseFormReturn<
-  { name: string; unit: Unit; goal: GoalDraft },
+  { name: string; unit: Unit; presetUnit: Unit; goal: GoalDraft },
   unknown,
-  { name: string | null; unit: Unit; goal: Goal }
+  { name: string | null; unit: Unit; presetUnit: Unit; goal: number }
 >;
 
 export function useOnboardingForm(): OnboardingForm {
@@ -29,17 +24,18 @@ export function useOnboardingForm(): OnboardingForm {
   const schema = z.object({
     name: NAME_SCHEMA,
     unit: z.enum(['ml', 'oz']),
-    goal: createFieldSchema((draft: GoalDraft) => validateGoalDraft(draft, locale)).transform(
-      createGoal,
-    ),
+    presetUnit: z.enum(['ml', 'oz']),
+    goal: createFieldSchema((draft: GoalDraft) => validateGoalDraft(draft, locale)),
   });
   const goal = createAmountDraft(DEFAULT_GOAL.goalMl, { ...locale, unit: 'ml' });
-  return useSchemaForm(schema, { name: '', unit: 'ml', goal: { ...goal, unit: 'ml' } });
+  return useSchemaForm(schema, {
+    name: '',
+    unit: 'ml',
+    presetUnit: 'ml',
+    goal: { ...goal, unit: 'ml' },
+  });
 }
 
-export function validateGoalDraft(
-  draft: GoalDraft,
-  locale: DeviceLocale,
-): Validation<ParsedAmount> {
+export function validateGoalDraft(draft: GoalDraft, locale: DeviceLocale): Validation<number> {
   return validateAmountDraft(draft, GOAL_LIMITS, { ...locale, unit: draft.unit });
 }

@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { validateAmountDraft } from '@/domain/amountInput';
 import { GOAL_LIMITS } from '@/domain/amounts';
-import { createGoal } from '@/domain/goals';
-import { useDisplayFormat, useRuntime } from '@/store/hooks';
+import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { setDailyGoal } from '@/store/preferences';
 import { AmountSheet } from '@/features/forms/AmountSheet';
+import { selectTodayGoal } from '@/store/selectors';
 
-export function GoalSheet({ goalMl }: { goalMl: number }): ReactNode {
+export function GoalSheet(): ReactNode {
   const runtime = useRuntime();
   const format = useDisplayFormat();
+  const { goalMl } = useAppState(selectTodayGoal);
   return (
     <AmountSheet
       title="Daily goal"
@@ -16,9 +17,7 @@ export function GoalSheet({ goalMl }: { goalMl: number }): ReactNode {
       initialMl={goalMl}
       limits={GOAL_LIMITS}
       validate={(draft) => validateAmountDraft(draft, GOAL_LIMITS, format)}
-      onSave={async (amount, isEdited) =>
-        isEdited ? setDailyGoal(runtime, createGoal(amount)) : true
-      }
+      onSave={async (amountMl) => amountMl === goalMl || setDailyGoal(runtime, amountMl)}
     />
   );
 }

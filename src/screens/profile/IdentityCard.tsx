@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { useSheetActions } from '@/components/sheet/SheetHost';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTextWidth } from '@/components/useTextWidth';
@@ -12,13 +12,11 @@ import type { Profile } from '@/domain/model';
 import { getInitial } from '@/domain/text';
 import { RADIUS } from '@/theme/metrics';
 import { Avatar } from './Avatar';
-import { IdentitySheet } from './IdentitySheet';
 
 /** Below this text width, the name goes under the avatar so that its words stay whole. */
 const MIN_WIDTH_FOR_ROW = 260;
 
 export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
-  const { openSheet } = useSheetActions();
   const isRow = useTextWidth() >= MIN_WIDTH_FOR_ROW;
   const title = profile.name ?? 'Add your name';
   const subtitle = `Tracking since ${formatDay(getDayKey(profile.createdAt), 'MMMM yyyy')}`;
@@ -26,7 +24,7 @@ export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
   return (
     <Touchable
       label={`Name and colour, ${visibleTexts.join(', ')}`}
-      onPress={() => openSheet(<IdentitySheet profile={profile} />)}
+      onPress={() => router.navigate('/identity')}
       style={styles.target}
     >
       <Card style={isRow && styles.row}>

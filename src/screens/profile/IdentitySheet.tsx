@@ -5,12 +5,12 @@ import { z } from 'zod/v3';
 import { FormActions } from '@/components/FormActions';
 import { FormRow } from '@/components/FormRow';
 import { Icon } from '@/components/Icon';
-import { Sheet } from '@/components/sheet/Sheet';
-import { useSheetActions } from '@/components/sheet/SheetHost';
+import { Sheet } from '@/features/sheet/Sheet';
 import { Touchable } from '@/components/Touchable';
-import type { Profile } from '@/domain/model';
-import { useRuntime } from '@/store/hooks';
+import { useSheet } from '@/features/sheet/useSheet';
+import { useAppState, useRuntime } from '@/store/hooks';
 import { updateProfile } from '@/store/preferences';
+import { selectProfile } from '@/store/selectors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { AVATAR_COLORS } from '@/theme/palettes';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
@@ -20,9 +20,11 @@ import { NAME_SCHEMA, NameField } from '@/features/forms/NameField';
 
 const IDENTITY_SCHEMA = z.object({ name: NAME_SCHEMA, avatarColor: z.string() });
 
-export function IdentitySheet({ profile }: { profile: Profile }): ReactNode {
+export function IdentitySheet(): ReactNode {
   const runtime = useRuntime();
-  const submitOnce = useSubmitOnce(useSheetActions().closeSheet);
+  const profile = useAppState(selectProfile);
+  const sheet = useSheet();
+  const submitOnce = useSubmitOnce(sheet.closeSheet);
   const { control, handleSubmit } = useSchemaForm(IDENTITY_SCHEMA, {
     name: profile.name ?? '',
     avatarColor: profile.avatarColor,
@@ -32,7 +34,7 @@ export function IdentitySheet({ profile }: { profile: Profile }): ReactNode {
   const saveProfile = handleSubmit((changes) => submitOnce(() => updateProfile(runtime, changes)));
 
   return (
-    <Sheet title="About you" footer={<FormActions onSave={saveProfile} />}>
+    <Sheet controller={sheet} title="About you" footer={<FormActions onSave={saveProfile} />}>
       <Avatar name={name.field.value} color={avatarColor.value} />
       <NameField
         value={name.field.value}
@@ -40,11 +42,17 @@ export function IdentitySheet({ profile }: { profile: Profile }): ReactNode {
         onChangeText={name.field.onChange}
       />
       <FormRow label="Avatar colour">
-        <View role="radiogroup" aria-label="Avatar colour" style={styles.swatches}>
+        <View
+          role="radiogroup"
+          collapsable={false}
+          aria-label="Avatar colour"
+          style={styles.swatches}
+        >
           {Object.entries(AVATAR_COLORS).map(([label, color]) => (
             <Touchable
               key={color}
               role="radio"
+              allowsRapidTaps
               aria-checked={color === avatarColor.value}
               label={label}
               onPress={() => avatarColor.onChange(color)}

@@ -1,50 +1,47 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { useSheetActions } from '@/components/sheet/SheetHost';
+import type { Option } from '@/components/SegmentedControl';
 import { formatAmount } from '@/domain/amounts';
-import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { updateProfile, updateSettings } from '@/store/preferences';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { selectTodayGoal } from '@/store/selectors';
-import { ChoiceRow } from './ChoiceRow';
-import { GoalSheet } from './GoalSheet';
 import { APPEARANCE_OPTIONS, UNIT_OPTIONS, WEEK_START_OPTIONS } from './options';
 
 export function PreferenceRows(): ReactNode {
-  const runtime = useRuntime();
   const format = useDisplayFormat();
   const settings = useAppState((state) => state.settings);
   const { goalMl } = useAppState(selectTodayGoal);
-  const { openSheet } = useSheetActions();
   return (
     <ListCard>
       <ListRow
         icon="flag-outline"
         title="Daily goal"
         subtitle={formatAmount(goalMl, format)}
-        onPress={() => openSheet(<GoalSheet goalMl={goalMl} />)}
+        onPress={() => router.navigate('/goal')}
       />
-      <ChoiceRow
+      <ListRow
         icon="beaker-outline"
         title="Unit"
-        options={UNIT_OPTIONS}
-        value={format.unit}
-        onSave={(unit) => updateProfile(runtime, { unit })}
+        subtitle={findLabel(UNIT_OPTIONS, format.unit)}
+        onPress={() => router.navigate('/unit')}
       />
-      <ChoiceRow
+      <ListRow
         icon="contrast-outline"
         title="Appearance"
-        options={APPEARANCE_OPTIONS}
-        value={settings.appearance}
-        onSave={(appearance) => updateSettings(runtime, { appearance })}
+        subtitle={findLabel(APPEARANCE_OPTIONS, settings.appearance)}
+        onPress={() => router.navigate('/appearance')}
       />
-      <ChoiceRow
+      <ListRow
         icon="calendar-outline"
         title="First day of the week"
-        options={WEEK_START_OPTIONS}
-        value={settings.weekStart}
-        onSave={(weekStart) => updateSettings(runtime, { weekStart })}
+        subtitle={findLabel(WEEK_START_OPTIONS, settings.weekStart)}
+        onPress={() => router.navigate('/week-start')}
       />
     </ListCard>
   );
+}
+
+function findLabel<Value>(options: readonly Option<Value>[], value: Value): string | undefined {
+  return options.find((option) => option.value === value)?.label;
 }

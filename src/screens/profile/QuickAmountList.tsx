@@ -1,43 +1,36 @@
-import { type ReactNode, useState } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/Card';
 import { GroupHeading } from '@/components/GroupHeading';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { useSheetActions } from '@/components/sheet/SheetHost';
 import { useTextWidth } from '@/components/useTextWidth';
 import { formatAmount } from '@/domain/amounts';
 import {
+  findPresetUnit,
+  formatAmountList,
   MAX_QUICK_AMOUNT_COUNT,
   MIN_QUICK_AMOUNT_COUNT,
-  moveAmount,
-  ROUND_SIZES_ML,
-  ROUND_SIZES_OZ,
+  QUICK_AMOUNT_PRESETS,
 } from '@/domain/quickAmounts';
+import { VesselTile } from '@/features/vessels/Vessel';
 import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { setQuickAmounts } from '@/store/preferences';
+import { moveQuickAmount, removeQuickAmount, replaceAllQuickAmounts } from '@/store/quickAmounts';
 import { selectQuickAmountsMl } from '@/store/selectors';
-import { DOUBLE_TAP_TIMEOUT_MS } from '@/theme/metrics';
-import { QuickAmountSheet } from './QuickAmountSheet';
 
-/** Below this text width, a row's three buttons leave no room for its icon. */
-const MIN_WIDTH_FOR_ICON = 375;
+/** Below this text width, a row's three buttons leave no room for its vessel. */
+const MIN_WIDTH_FOR_VESSEL = 375;
 
 export function QuickAmountList(): ReactNode {
   const runtime = useRuntime();
-  const { unit } = useDisplayFormat();
+  const format = useDisplayFormat();
   const amountsMl = useAppState(selectQuickAmountsMl);
-  const { openSheet } = useSheetActions();
-  const hasRoundSizes = ROUND_SIZES_ML.every((amountMl) => amountsMl.includes(amountMl));
-  const [isRemoving, setIsRemoving] = useState(false);
-
-  // The next row moves under the finger, so a double tap would otherwise remove that one too.
-  async function removeAmount(removedMl: number): Promise<void> {
-    setIsRemoving(true);
-    const remainingMl = amountsMl.filter((amountMl) => amountMl !== removedMl);
-    await setQuickAmounts(runtime, remainingMl);
-    setTimeout(() => setIsRemoving(false), DOUBLE_TAP_TIMEOUT_MS);
-  }
+  const presetMl = QUICK_AMOUNT_PRESETS[format.unit];
+  const isPresetOffered =
+    format.unit === 'oz'
+      ? !presetMl.every((amountMl) => amountsMl.includes(amountMl))
+      : findPresetUnit(amountsMl) === 'oz';
 
   return (
     <>
@@ -46,13 +39,12 @@ export function QuickAmountList(): ReactNode {
         detail={`${amountsMl.length} of ${MAX_QUICK_AMOUNT_COUNT}`}
       />
       <ListCard>
-        {amountsMl.map((amountMl) => (
+        {amountsMl.map((amountMl, index) => (
           <QuickAmountRow
             key={amountMl}
             amountMl={amountMl}
-            amountsMl={amountsMl}
-            canRemove={!isRemoving && amountsMl.length > MIN_QUICK_AMOUNT_COUNT}
-            onRemove={() => removeAmount(amountMl)}
+            index={index}
+            rowCount={amountsMl.length}
           />
         ))}
       </ListCard>
@@ -61,14 +53,14 @@ export function QuickAmountList(): ReactNode {
           label="Add amount"
           icon="add"
           variant="outlined"
-          onPress={() => openSheet(<QuickAmountSheet amountsMl={amountsMl} />)}
+          onPress={() => router.navigate('/quick-amount')}
         />
       )}
-      {unit === 'oz' && !hasRoundSizes && (
+      {isPresetOffered && (
         <Button
-          label={`Use ${ROUND_SIZES_OZ.join(', ')} fl oz`}
+          label={`Use ${formatAmountList(presetMl, format)}`}
           variant="outlined"
-          onPress={() => setQuickAmounts(runtime, ROUND_SIZES_ML)}
+          onPress={() => replaceAllQuickAmounts(runtime, presetMl)}
         />
       )}
     </>
@@ -77,48 +69,40 @@ export function QuickAmountList(): ReactNode {
 
 interface QuickAmountRowProps {
   amountMl: number;
-  amountsMl: readonly number[];
-  canRemove: boolean;
-  onRemove: () => void;
+  index: number;
+  rowCount: number;
 }
 
-function QuickAmountRow({
-  amountMl,
-  amountsMl,
-  canRemove,
-  onRemove,
-}: QuickAmountRowProps): ReactNode {
+function QuickAmountRow({ amountMl, index, rowCount }: QuickAmountRowProps): ReactNode {
   const runtime = useRuntime();
   const title = formatAmount(amountMl, useDisplayFormat());
-  const { openSheet } = useSheetActions();
-  const hasRoomForIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
-  const index = amountsMl.indexOf(amountMl);
+  const hasRoomForVessel = useTextWidth() >= MIN_WIDTH_FOR_VESSEL;
 
   return (
     <ListRow
-      icon={hasRoomForIcon ? 'water-outline' : undefined}
+      leading={hasRoomForVessel && <VesselTile amountMl={amountMl} />}
       title={title}
       subtitle={index === 0 ? 'Used in reminders' : undefined}
-      onPress={() => openSheet(<QuickAmountSheet amountsMl={amountsMl} editedMl={amountMl} />)}
+      onPress={() => router.navigate({ pathname: '/quick-amount', params: { amountMl } })}
       trailing={
         <>
           <IconButton
             label={`Move ${title} up`}
             icon="arrow-up"
             disabled={index === 0}
-            onPress={() => setQuickAmounts(runtime, moveAmount(amountsMl, index, index - 1))}
+            onPress={() => moveQuickAmount(runtime, amountMl, -1)}
           />
           <IconButton
             label={`Move ${title} down`}
             icon="arrow-down"
-            disabled={index === amountsMl.length - 1}
-            onPress={() => setQuickAmounts(runtime, moveAmount(amountsMl, index, index + 1))}
+            disabled={index === rowCount - 1}
+            onPress={() => moveQuickAmount(runtime, amountMl, 1)}
           />
           <IconButton
             label={`Remove ${title}`}
             icon="trash-outline"
-            disabled={!canRemove}
-            onPress={onRemove}
+            disabled={rowCount <= MIN_QUICK_AMOUNT_COUNT}
+            onPress={() => removeQuickAmount(runtime, amountMl)}
           />
         </>
       }

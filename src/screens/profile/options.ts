@@ -1,10 +1,11 @@
 import type { DescribedOption } from '@/components/RadioList';
+import { US_OUNCES_NOTE } from '@/domain/amounts';
 import type { Appearance, Unit, Weekday } from '@/domain/model';
 import { WEEKDAY_NAMES } from '@/domain/weekdays';
 
 export const UNIT_OPTIONS: readonly DescribedOption<Unit>[] = [
   { value: 'ml', label: 'Millilitres (ml)' },
-  { value: 'oz', label: 'Fluid ounces (fl oz)' },
+  { value: 'oz', label: 'Fluid ounces (fl oz)', description: US_OUNCES_NOTE },
 ];
 
 export const APPEARANCE_OPTIONS: readonly DescribedOption<Appearance>[] = [

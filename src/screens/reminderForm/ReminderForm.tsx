@@ -6,7 +6,7 @@ import { BackHeader } from '@/components/BackHeader';
 import { Card, ListCard } from '@/components/Card';
 import { FormActions } from '@/components/FormActions';
 import { FormRow } from '@/components/FormRow';
-import { Page } from '@/components/Page';
+import { FormPage } from '@/components/Page';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
@@ -14,6 +14,7 @@ import { TextField } from '@/components/TextField';
 import type { ReminderValues } from '@/domain/model';
 import { DEFAULT_REMINDER_LABEL, formatDuration } from '@/domain/reminders/descriptions';
 import { ADVANCE_MINUTES, SNOOZE_MINUTES } from '@/domain/reminders/schedule';
+import { InlineToast } from '@/features/toast/InlineToast';
 import { useRuntime } from '@/store/hooks';
 import { addReminder, deleteReminder, updateReminder } from '@/store/reminders/edits';
 import { CARD_PADDING, GRID_MAX_FONT_SCALE, SPACING } from '@/theme/metrics';
@@ -69,7 +70,7 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
     : undefined;
 
   return (
-    <Page
+    <FormPage
       scrollRef={scrollRef}
       header={
         <BackHeader onBack={returnToList}>
@@ -83,7 +84,12 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
           </Text>
         </BackHeader>
       }
-      footer={<FormActions onSave={saveReminder} onDelete={removeReminder} />}
+      footer={
+        <>
+          <InlineToast />
+          <FormActions onSave={saveReminder} onDelete={removeReminder} />
+        </>
+      }
     >
       <DiscardGuard hasChanges={formState.isDirty && !isFinished} />
       <SegmentedControl
@@ -121,7 +127,7 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
           </FormRow>
         </View>
       </ListCard>
-    </Page>
+    </FormPage>
   );
 }
 

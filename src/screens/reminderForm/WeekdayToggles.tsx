@@ -23,6 +23,7 @@ export function WeekdayToggles({ mask, onChange }: WeekdayTogglesProps): ReactNo
           <Touchable
             key={weekday}
             role="checkbox"
+            allowsRapidTaps
             aria-checked={isSelected}
             label={WEEKDAY_NAMES[weekday]}
             hitSlop={GRID_HIT_SLOP}

@@ -1,16 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
-import { useSheetActions } from '@/components/sheet/SheetHost';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useAppState, useRuntime } from '@/store/hooks';
 import { updateSettings } from '@/store/preferences';
-import { LateRemindersSheet } from './LateRemindersSheet';
 
 export function DeliveryOptions(): ReactNode {
   const runtime = useRuntime();
-  const { openSheet } = useSheetActions();
   const pauseWhenGoalMet = useAppState((state) => state.settings.pauseWhenGoalMet);
   return (
     <ListCard>
@@ -26,7 +24,7 @@ export function DeliveryOptions(): ReactNode {
           icon="hourglass-outline"
           title="Reminders arriving late?"
           subtitle="Two phone settings can help"
-          onPress={() => openSheet(<LateRemindersSheet />)}
+          onPress={() => router.navigate('/late-reminders')}
         />
       )}
     </ListCard>

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from '@/components/chart/BarChart';
 import type { Bar } from '@/components/chart/chartGeometry';
 import { EmptyState } from '@/components/EmptyState';
-import { formatAmountValue, UNIT_LABELS } from '@/domain/amounts';
+import { formatQuantity, UNIT_LABELS } from '@/domain/amounts';
 import { useDisplayFormat } from '@/store/hooks';
 import type { StatsReport } from '@/queries/reports';
-import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportPage';
+import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportHeader';
 import { useDayProgress } from '@/features/reports/useDayProgress';
 import { createDayBars, createHourBars, createMonthBars, getChartKey } from './bars';
 
@@ -21,9 +21,9 @@ export function PeriodChart({ report }: { report: StatsReport }): ReactNode {
 
   /** "2000", or "1800–2000" if the goal changed during the period. */
   function describeGoals(): string {
-    const goalsMl = report.days.map((day) => getProgress(day).goalMl);
-    const extremesMl = new Set([Math.min(...goalsMl), Math.max(...goalsMl)]);
-    return [...extremesMl].map((goalMl) => formatAmountValue(goalMl, format)).join('–');
+    const goals = report.days.map((day) => getProgress(day).goalQuantity);
+    const extremes = new Set([Math.min(...goals), Math.max(...goals)]);
+    return [...extremes].map((goal) => formatQuantity(goal, format)).join('–');
   }
 
   function createChartContent(): { bars: Bar[]; captions: string[] } {

@@ -2,33 +2,27 @@ import type { ReactNode } from 'react';
 import { FigureGrid, FigureTile } from '@/components/FigureTile';
 import {
   type AmountFormat,
-  convertFromMl,
-  formatAmount,
-  formatAmountValue,
+  formatQuantityWithUnit,
+  formatQuantity,
   UNIT_LABELS,
 } from '@/domain/amounts';
 import { formatHour } from '@/domain/dateFormat';
+import { getIntakeQuantity } from '@/domain/intake';
 import { findBusiestHour, getDailyAverage } from '@/domain/statistics';
 import { formatCount, pluralizeNoun } from '@/domain/text';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { readBestStreak, type StatsReport } from '@/queries/reports';
 import { selectCurrentStreak } from '@/store/selectors';
-import { useDayProgress } from '@/features/reports/useDayProgress';
 import { useReport } from '@/queries/useReport';
 
 export function StatCards({ report }: { report: StatsReport }): ReactNode {
   const format = useDisplayFormat();
-  const getProgress = useDayProgress();
   const currentStreak = useAppState(selectCurrentStreak);
   // Read apart from the period, because it covers all history and paging must not repeat that.
   const bestStreak = useReport(readBestStreak, null).report;
 
-  const { kind, selectedDay, summary, hours } = report;
-  const totalMl =
-    kind === 'day'
-      ? getProgress({ dayKey: selectedDay, totalMl: summary.totalMl }).displayTotalMl
-      : summary.totalMl;
-  const averageMl = getDailyAverage({ ...summary, totalMl });
+  const { summary, hours } = report;
+  const average = getDailyAverage(summary, format.unit);
   const busiestHour = findBusiestHour(hours);
   const unit = UNIT_LABELS[format.unit];
 
@@ -38,7 +32,7 @@ export function StatCards({ report }: { report: StatsReport }): ReactNode {
         testID="stat-total"
         label="Total"
         icon="water-outline"
-        value={formatAmountValue(totalMl, format)}
+        value={formatQuantity(getIntakeQuantity(summary, format.unit), format)}
         unit={unit}
         note={`${formatCount(summary.loggedDayCount, 'day')} logged`}
       />
@@ -46,7 +40,7 @@ export function StatCards({ report }: { report: StatsReport }): ReactNode {
         testID="stat-average"
         label="Daily average"
         icon="analytics-outline"
-        value={averageMl === null ? null : formatAmountValue(averageMl, format)}
+        value={average === null ? null : formatQuantity(average, format)}
         unit={unit}
         note={describeAverageChange(report, format)}
       />
@@ -87,12 +81,12 @@ function describeAverageChange(
   { kind, summary, previousSummary }: StatsReport,
   format: AmountFormat,
 ): string | null {
-  const averageMl = getDailyAverage(summary);
-  const previousAverageMl = getDailyAverage(previousSummary);
-  if (averageMl === null || previousAverageMl === null) return null;
+  const average = getDailyAverage(summary, format.unit);
+  const previousAverage = getDailyAverage(previousSummary, format.unit);
+  if (average === null || previousAverage === null) return null;
 
-  const differenceMl = Math.abs(averageMl - previousAverageMl);
-  if (convertFromMl(differenceMl, format.unit) === 0) return `Same as ${kind} before`;
-  const sign = averageMl > previousAverageMl ? '+' : '−';
-  return `${sign}${formatAmount(differenceMl, format)} vs ${kind} before`;
+  const difference = Math.abs(average - previousAverage);
+  if (difference === 0) return `Same as ${kind} before`;
+  const sign = average > previousAverage ? '+' : '−';
+  return `${sign}${formatQuantityWithUnit(difference, format)} vs ${kind} before`;
 }

@@ -1,6 +1,7 @@
 import type { Bar } from '@/components/chart/chartGeometry';
-import { convertFromMl, formatAmount } from '@/domain/amounts';
+import { formatQuantityWithUnit } from '@/domain/amounts';
 import { formatDay, formatHour } from '@/domain/dateFormat';
+import { EMPTY_INTAKE, getIntakeQuantity } from '@/domain/intake';
 import { EMPTY_SUMMARY, getDailyAverage } from '@/domain/statistics';
 import { listWeekdays, WEEKDAY_NAMES } from '@/domain/weekdays';
 import type { StatsReport } from '@/queries/reports';
@@ -18,14 +19,14 @@ export function getChartKey({ kind, range }: StatsReport): string {
 
 function createBar(
   name: string,
-  amountMl: number,
+  quantity: number,
   axisLabel: string | null,
   format: DisplayFormat,
 ): Bar {
   return {
-    value: convertFromMl(amountMl, format.unit),
+    value: quantity,
     axisLabel,
-    description: `${name} · ${formatAmount(amountMl, format)}`,
+    description: `${name} · ${formatQuantityWithUnit(quantity, format)}`,
     isEmphasized: true,
   };
 }
@@ -33,8 +34,13 @@ function createBar(
 export function createHourBars({ hours }: StatsReport, format: DisplayFormat): Bar[] {
   return Array.from({ length: 24 }, (_, hour) => {
     const name = formatHour(hour, format);
-    const totalMl = hours.find((total) => total.hour === hour)?.totalMl ?? 0;
-    return createBar(name, totalMl, hour % HOURS_PER_AXIS_LABEL === 0 ? name : null, format);
+    const intake = hours.find((total) => total.hour === hour) ?? EMPTY_INTAKE;
+    return createBar(
+      name,
+      getIntakeQuantity(intake, format.unit),
+      hour % HOURS_PER_AXIS_LABEL === 0 ? name : null,
+      format,
+    );
   });
 }
 
@@ -44,12 +50,12 @@ export function createDayBars(
   format: DisplayFormat,
 ): Bar[] {
   return days.map((day, index) => {
-    const { displayTotalMl, goalMl, isMet } = getProgress(day);
+    const { totalQuantity, goalQuantity, isMet } = getProgress(day);
     const name = formatDay(day.dayKey, kind === 'week' ? 'EEEE' : 'EEE d');
     const weeklyDateLabel = index % 7 === 0 ? String(index + 1) : null;
     const bar = createBar(
       name,
-      displayTotalMl,
+      totalQuantity,
       kind === 'week' ? name.charAt(0) : weeklyDateLabel,
       format,
     );
@@ -57,7 +63,7 @@ export function createDayBars(
       ...bar,
       description: isMet ? `${bar.description} · goal met` : bar.description,
       isEmphasized: isMet,
-      target: convertFromMl(goalMl, format.unit),
+      target: goalQuantity,
     };
   });
 }
@@ -68,8 +74,13 @@ export function createMonthBars({ months, kind }: StatsReport, format: DisplayFo
     if (months.length <= MAX_NAMED_MONTH_COUNT) return formatDay(monthStart, 'MMM ’yy');
     return monthStart.endsWith('-01-01') ? monthStart.slice(0, 4) : null;
   }
-  return months.map(({ monthStart, totalMl }) =>
-    createBar(formatDay(monthStart, 'MMMM yyyy'), totalMl, getAxisLabel(monthStart), format),
+  return months.map((month) =>
+    createBar(
+      formatDay(month.monthStart, 'MMMM yyyy'),
+      getIntakeQuantity(month, format.unit),
+      getAxisLabel(month.monthStart),
+      format,
+    ),
   );
 }
 
@@ -77,6 +88,6 @@ export function createWeekdayBars({ weekdays }: StatsReport, format: DisplayForm
   return listWeekdays(format.weekStart).map((weekday) => {
     const name = WEEKDAY_NAMES[weekday];
     const consumption = weekdays.find((total) => total.weekday === weekday) ?? EMPTY_SUMMARY;
-    return createBar(name, getDailyAverage(consumption) ?? 0, name.charAt(0), format);
+    return createBar(name, getDailyAverage(consumption, format.unit) ?? 0, name.charAt(0), format);
   });
 }

@@ -1,114 +1,81 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Badge } from '@/components/Badge';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
-import { useTabBarClearance } from '@/components/TabBar';
 import { Text } from '@/components/Text';
-import { useTextWidth } from '@/components/useTextWidth';
-import { formatAmount, formatAmountValue } from '@/domain/amounts';
-import { countDrinksToGoal, findUsualAmount } from '@/domain/preferredAmounts';
-import { useAppState, useDisplayFormat } from '@/store/hooks';
-import {
-  selectDisplayFormat,
-  selectTodayGoal,
-  selectTodayProgress,
-  selectTodayTotal,
-} from '@/store/selectors';
-import type { AppState } from '@/store/state';
-import { RADIUS, SPACING } from '@/theme/metrics';
-import { createStyleHook } from '@/theme/styles';
+import { Touchable } from '@/components/Touchable';
+import { formatQuantity, formatQuantityWithUnit, UNIT_LABELS } from '@/domain/amounts';
 import { ProgressDrop } from '@/features/drop/ProgressDrop';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
+import { selectTodayIntake, selectTodayProgress } from '@/store/selectors';
+import { CARD_PADDING } from '@/theme/metrics';
+import { getFigureLayout } from './figureLayout';
+import { StatusLine } from './StatusLine';
+import { CARD_MAX_FONT_SCALE, CARD_TOP_PADDING, type TodayLayout } from './todayLayout';
+import { WeekStrip } from './WeekStrip';
 
-const MIN_DROP_HEIGHT = 88;
-const MAX_DROP_HEIGHT = 260;
-const DROP_TO_WINDOW_RATIO = 0.235;
-/** The height of everything else from the page title down to the Custom button. */
-const FIXED_CONTENT_HEIGHT = 392;
-/** Below this text width, the remainder and the hint each get a line. */
-const MIN_WIDTH_FOR_ONE_LINE = 375;
-/** No line in the card wraps up to this font scale, so the buttons below it never move. */
-const STATUS_MAX_FONT_SCALE = 1.35;
-
-export function IntakeCard(): ReactNode {
-  const styles = useStyles();
-  const format = useDisplayFormat();
-  const progress = useAppState(selectTodayProgress);
-  const hint = useAppState(selectHint);
-  const dropHeight = useDropHeight();
-  const fitsOneLine = useTextWidth() >= MIN_WIDTH_FOR_ONE_LINE;
-
+export function IntakeCard({ layout }: { layout: TodayLayout }): ReactNode {
+  const innerWidth = layout.contentWidth - 2 * CARD_PADDING;
   return (
     <Card style={styles.card}>
-      <View style={styles.dropArea}>
-        <ProgressDrop progress={progress} height={dropHeight} />
-      </View>
-      {progress.isMet && (
-        <View style={styles.badgeArea}>
-          <View style={styles.badge}>
-            <Badge text="Goal reached" icon="checkmark-circle" tone="success" />
-          </View>
-        </View>
-      )}
-      <Text testID="today-total" variant="figure" isCentered isTabular maxFontSizeMultiplier={1.1}>
-        {formatAmountValue(progress.displayTotalMl, format)}
-        <Text variant="subheading" color="secondaryText" maxFontSizeMultiplier={1.1} isInline>
-          {` / ${formatAmount(progress.goalMl, format)}`}
-        </Text>
-      </Text>
-      <View style={fitsOneLine ? styles.statusRow : styles.statusColumn}>
-        <Text
-          testID="today-remaining"
-          variant="label"
-          color="accent"
-          maxFontSizeMultiplier={STATUS_MAX_FONT_SCALE}
-        >
-          {`${formatAmount(progress.remainingMl, format)} remaining`}
-        </Text>
-        <Text variant="caption" color="secondaryText" maxFontSizeMultiplier={STATUS_MAX_FONT_SCALE}>
-          {fitsOneLine ? hint && ` · ${hint}` : (hint ?? ' ')}
-        </Text>
-      </View>
+      <DropArea width={innerWidth} height={layout.dropAreaHeight} />
+      <StatusLine width={innerWidth} />
+      {layout.hasWeekStrip && <WeekStrip />}
     </Card>
   );
 }
 
-function selectHint(state: AppState): string | null {
-  const format = selectDisplayFormat(state);
-  const { isMet, excessMl } = selectTodayProgress(state);
-  if (isMet) return excessMl > 0 ? `${formatAmount(excessMl, format)} over your goal` : null;
+function DropArea({ width, height }: { width: number; height: number }): ReactNode {
+  const format = useDisplayFormat();
+  const progress = useAppState(selectTodayProgress);
+  const totalMl = useAppState((state) => selectTodayIntake(state).totalMl);
+  const fontScale = Math.min(useWindowDimensions().fontScale, CARD_MAX_FONT_SCALE);
 
-  const usualMl = findUsualAmount(state.amountUsage);
-  if (usualMl === null) return null;
-  const drinkCount = countDrinksToGoal(selectTodayTotal(state), selectTodayGoal(state), usualMl);
-  return `about ${drinkCount} × ${formatAmount(usualMl, format)}`;
+  const total = formatQuantity(progress.totalQuantity, format);
+  const goal = `/ ${formatQuantityWithUnit(progress.goalQuantity, format)}`;
+  const unit = UNIT_LABELS[format.unit];
+  const { fonts, dropHeight } = getFigureLayout(
+    { width, height, fontScale },
+    { total, goal: formatQuantity(progress.goalQuantity, format), unit },
+  );
+
+  return (
+    <View style={[styles.dropArea, { height }]}>
+      <ProgressDrop progress={progress} totalMl={totalMl} height={dropHeight} />
+      <Touchable
+        testID="today-total"
+        label={`${total} ${goal}`}
+        accessibilityHint="Changes your daily goal"
+        onPress={() => router.navigate('/goal')}
+        style={styles.total}
+      >
+        <Text variant="figure" allowFontScaling={false} style={fonts.total}>{`${total} `}</Text>
+        <Text variant="label" color="secondaryText" allowFontScaling={false} style={fonts.label}>
+          {goal}
+        </Text>
+      </Touchable>
+      <View testID="today-remaining" accessible style={styles.remaining}>
+        <Text variant="heading" color="accent" allowFontScaling={false} style={fonts.remaining}>
+          {formatQuantity(progress.remainingQuantity, format)}
+          <Text
+            variant="label"
+            color="accent"
+            allowFontScaling={false}
+            isInline
+            style={fonts.unit}
+          >{` ${unit}`}</Text>
+        </Text>
+        <Text variant="label" color="secondaryText" allowFontScaling={false} style={fonts.label}>
+          {' remaining'}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
-/** The drop shrinks so that the quick-add buttons are on screen without scrolling. */
-function useDropHeight(): number {
-  const { height } = useWindowDimensions();
-  const available = height - useSafeAreaInsets().top - useTabBarClearance() - FIXED_CONTENT_HEIGHT;
-  const preferred = Math.min(height * DROP_TO_WINDOW_RATIO, MAX_DROP_HEIGHT);
-  return Math.round(Math.max(Math.min(preferred, available), MIN_DROP_HEIGHT));
-}
-
-const useStyles = createStyleHook((palette) => ({
-  card: {
-    gap: 0,
-    paddingHorizontal: SPACING.sm,
-    paddingTop: SPACING.xl,
-    paddingBottom: SPACING.lg,
-  },
-  dropArea: { alignItems: 'center', marginBottom: SPACING.sm },
-  // Centred on the card's top edge, where it covers nothing and moves nothing.
-  badgeArea: {
-    position: 'absolute',
-    top: -SPACING.xl,
-    height: 2 * SPACING.xl,
-    alignSelf: 'center',
-    justifyContent: 'center',
-  },
-  badge: { padding: 2, borderRadius: RADIUS.pill, backgroundColor: palette.card },
-  statusRow: { flexDirection: 'row', justifyContent: 'center', marginTop: SPACING.xs },
-  statusColumn: { alignItems: 'center' },
-}));
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: CARD_TOP_PADDING, paddingBottom: 0 },
+  dropArea: { alignItems: 'center', justifyContent: 'flex-end' },
+  total: { position: 'absolute', top: -4, left: 0 },
+  remaining: { position: 'absolute', top: -4, right: 0, alignItems: 'flex-end' },
+});

@@ -1,107 +1,118 @@
-import { useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Button } from '@/components/Button';
-import { useSheetActions } from '@/components/sheet/SheetHost';
+import { useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { ToastExclusionZone } from '@/components/toast/ToastExclusionZone';
 import { Touchable } from '@/components/Touchable';
-import { useTextWidth } from '@/components/useTextWidth';
 import { formatAmount, formatAmountValue, UNIT_LABELS } from '@/domain/amounts';
-import type { Unit } from '@/domain/model';
+import { Vessel } from '@/features/vessels/Vessel';
 import { addEntry } from '@/store/entries';
 import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { selectQuickAmountsMl } from '@/store/selectors';
-import { GRID_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
-import { DropGlyph } from '@/features/drop/DropGlyph';
-import { EntrySheet } from '../entry/EntrySheet';
+import { type ButtonLayout, getButtonLayout } from './buttonLayout';
+import { BUTTON_GAP, type TodayLayout } from './todayLayout';
 
-const MIN_GLYPH_HEIGHT = 8;
-const MAX_GLYPH_HEIGHT = 38;
-/** The amount whose glyph is halfway between the two heights. */
-const MIDPOINT_ML = 250;
-/** Below this text width, the unit goes under the number. */
-const MIN_WIDTH_FOR_INLINE_UNIT: Record<Unit, number> = { ml: 320, oz: 375 };
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Adjust before adding' }];
 
-export function QuickAddPanel(): ReactNode {
+export function QuickAddPanel({ layout }: { layout: TodayLayout }): ReactNode {
   const styles = useStyles();
+  const format = useDisplayFormat();
   const amountsMl = useAppState(selectQuickAmountsMl);
-  const isFocused = useIsFocused();
-  const { openSheet } = useSheetActions();
+  const { fontScale } = useWindowDimensions();
+  const values = amountsMl.map((amountMl) => formatAmountValue(amountMl, format));
+  const button = getButtonLayout(layout, fontScale, values, UNIT_LABELS[format.unit]);
+
   return (
-    <ToastExclusionZone isActive={isFocused} style={styles.panel}>
-      <View style={styles.row}>
-        {amountsMl.map((amountMl) => (
-          <QuickAddButton key={amountMl} amountMl={amountMl} />
-        ))}
-      </View>
-      <Button
+    <View style={styles.panel}>
+      {amountsMl.map((amountMl) => (
+        <QuickAddButton key={amountMl} amountMl={amountMl} layout={button} />
+      ))}
+      <Touchable
         label="Custom"
-        icon="add"
-        variant="outlined"
-        onPress={() => openSheet(<EntrySheet />)}
-      />
-    </ToastExclusionZone>
+        onPress={() => router.navigate('/entry')}
+        style={[styles.button, button.frame, styles.custom]}
+      >
+        <Icon name="add" size={28} color="accent" />
+        <Text
+          variant={button.isNarrow ? 'smallLabel' : 'label'}
+          color="accent"
+          maxFontSizeMultiplier={button.labelMaxScale}
+        >
+          Custom
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
-function QuickAddButton({ amountMl }: { amountMl: number }): ReactNode {
+function QuickAddButton({
+  amountMl,
+  layout,
+}: {
+  amountMl: number;
+  layout: ButtonLayout;
+}): ReactNode {
   const styles = useStyles();
   const runtime = useRuntime();
   const format = useDisplayFormat();
-  const { openSheet } = useSheetActions();
-  const isUnitInline = useTextWidth() >= MIN_WIDTH_FOR_INLINE_UNIT[format.unit];
-  const openWithAmount = (): void => openSheet(<EntrySheet initialAmountMl={amountMl} />);
+  const openWithAmount = (): void => router.navigate({ pathname: '/entry', params: { amountMl } });
 
   return (
     <Touchable
       testID="quick-add"
       label={`Add ${formatAmount(amountMl, format)}`}
-      accessibilityActions={[{ name: 'longpress', label: 'Adjust before adding' }]}
+      allowsRapidTaps
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openWithAmount}
       onPress={() => addEntry(runtime, amountMl)}
       onLongPress={openWithAmount}
-      style={styles.button}
+      style={[styles.button, layout.frame]}
     >
-      <View style={styles.glyph}>
-        <DropGlyph height={getGlyphHeight(amountMl) * (isUnitInline ? 1 : 0.75)} />
-      </View>
-      <View style={isUnitInline ? styles.inlineAmount : styles.stackedAmount}>
-        <Text variant="rowTitle" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+      {layout.vesselHeight > 0 && (
+        <Vessel
+          amountMl={amountMl}
+          height={layout.vesselHeight}
+          color="onWater"
+          isCentered={layout.frame.flexDirection === 'row'}
+        />
+      )}
+      <View style={layout.isUnitInline ? styles.inlineAmount : styles.stackedAmount}>
+        <Text variant="rowTitle" color="onWater" maxFontSizeMultiplier={layout.numberMaxScale}>
           {formatAmountValue(amountMl, format)}
         </Text>
         <Text
           variant="smallLabel"
-          color="secondaryText"
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+          color="onWater"
+          maxFontSizeMultiplier={layout.labelMaxScale}
+          style={!layout.isUnitInline && styles.stackedUnit}
         >
-          {` ${UNIT_LABELS[format.unit]}`}
+          {layout.isUnitInline ? ` ${UNIT_LABELS[format.unit]}` : UNIT_LABELS[format.unit]}
         </Text>
       </View>
     </Touchable>
   );
 }
 
-/** Grows over the whole range of amounts, and fastest across everyday glass sizes. */
-function getGlyphHeight(amountMl: number): number {
-  const ratio = amountMl / (amountMl + MIDPOINT_ML);
-  return MIN_GLYPH_HEIGHT + ratio * (MAX_GLYPH_HEIGHT - MIN_GLYPH_HEIGHT);
-}
-
 const useStyles = createStyleHook((palette) => ({
-  panel: { gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
   button: {
-    flex: 1,
-    height: 80,
+    flexGrow: 1,
     alignItems: 'center',
-    paddingBottom: 6,
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+    rowGap: 2,
     borderRadius: RADIUS.tile,
-    backgroundColor: palette.card,
-    boxShadow: `0 6px 16px ${palette.cardShadow}`,
+    backgroundColor: palette.waterBottom,
+    boxShadow: `0 4px 10px ${palette.buttonShadow}`,
   },
-  glyph: { flex: 1, justifyContent: 'flex-end' },
-  inlineAmount: { flexDirection: 'row', alignItems: 'baseline', marginVertical: SPACING.xs },
+  custom: {
+    rowGap: SPACING.xs,
+    backgroundColor: palette.card,
+    boxShadow: `0 4px 10px ${palette.cardShadow}`,
+  },
+  inlineAmount: { flexDirection: 'row', alignItems: 'baseline' },
   stackedAmount: { alignItems: 'center' },
+  stackedUnit: { marginTop: -SPACING.xs },
 }));

@@ -2,8 +2,8 @@ import { createId } from '@/domain/ids';
 import type { Reminder, ReminderValues } from '@/domain/model';
 import { MAX_REMINDER_COUNT } from '@/domain/reminders/schedule';
 import { attemptTask } from '../attemptTask';
-import { showMessage } from '../notices';
 import type { Runtime } from '../runtime';
+import { showMessage } from '../toasts';
 
 const SAVE_ERROR = 'Couldn’t save that reminder. Please try again.';
 
@@ -17,7 +17,7 @@ export function checkReminderCapacity(runtime: Runtime): boolean {
 
 export async function addReminder(runtime: Runtime, values: ReminderValues): Promise<boolean> {
   if (!checkReminderCapacity(runtime)) return false;
-  return attemptTask(runtime, SAVE_ERROR, async () => {
+  return attemptTask(runtime, 'addReminder', SAVE_ERROR, async () => {
     const reminder: Reminder = { ...values, id: createId(new Date()), enabled: true };
     await runtime.repository.reminders.insert(reminder);
     runtime.store.setState(({ reminders }) => ({ reminders: [...reminders, reminder] }));
@@ -29,7 +29,7 @@ export function updateReminder(
   id: string,
   changes: ReminderValues | Pick<Reminder, 'enabled'>,
 ): Promise<boolean> {
-  return attemptTask(runtime, SAVE_ERROR, async () => {
+  return attemptTask(runtime, 'updateReminder', SAVE_ERROR, async () => {
     await runtime.repository.reminders.update(id, changes);
     runtime.store.setState(({ reminders }) => ({
       reminders: reminders.map((reminder) =>
@@ -40,10 +40,15 @@ export function updateReminder(
 }
 
 export function deleteReminder(runtime: Runtime, id: string): Promise<boolean> {
-  return attemptTask(runtime, 'Couldn’t delete that reminder. Please try again.', async () => {
-    await runtime.repository.reminders.delete(id);
-    runtime.store.setState(({ reminders }) => ({
-      reminders: reminders.filter((reminder) => reminder.id !== id),
-    }));
-  });
+  return attemptTask(
+    runtime,
+    'deleteReminder',
+    'Couldn’t delete that reminder. Please try again.',
+    async () => {
+      await runtime.repository.reminders.delete(id);
+      runtime.store.setState(({ reminders }) => ({
+        reminders: reminders.filter((reminder) => reminder.id !== id),
+      }));
+    },
+  );
 }

@@ -6,12 +6,11 @@ import { getQuietHours } from '@/domain/reminders/quietHours';
 import { createSnooze } from '@/domain/reminders/snoozes';
 import { toTimestampInZone } from '@/domain/timeZones';
 import type { NotificationAction, NotificationText } from '@/services/reminderScheduler';
-import { confirmLoggedDrink } from '../entries';
-import { applyStoredChange } from '../entryChanges';
+import { confirmStoredEntry } from '../entries';
 import { loadStoredData } from '../loading';
-import { showMessage } from '../notices';
 import type { Runtime } from '../runtime';
 import { selectDisplayFormat } from '../selectors';
+import { showMessage } from '../toasts';
 import { syncReminders } from './sync';
 
 type ButtonAction = Exclude<NotificationAction, { kind: 'open' }>;
@@ -55,8 +54,7 @@ async function logFromNotification(
   const entry = createEntry({ amountMl, loggedAt }, pressedAt);
   const isNewPress = await runtime.repository.reminders.recordPress(pressId, { entry });
   if (!isNewPress) return;
-  applyStoredChange(runtime, { kind: 'put', entry });
-  confirmLoggedDrink(runtime, entry);
+  await confirmStoredEntry(runtime, entry);
 }
 
 async function snoozeFromNotification(

@@ -4,8 +4,11 @@ import type { Runtime } from '../runtime';
 import { syncReminders } from './sync';
 
 export async function requestNotificationPermission(runtime: Runtime): Promise<void> {
-  await attemptTask(runtime, 'Couldn’t turn on notifications. Please try again.', () =>
-    runtime.scheduler.requestPermission(),
+  await attemptTask(
+    runtime,
+    'requestPermission',
+    'Couldn’t turn on notifications. Please try again.',
+    () => runtime.scheduler.requestPermission(),
   );
   await syncReminders(runtime);
 }
@@ -13,6 +16,7 @@ export async function requestNotificationPermission(runtime: Runtime): Promise<v
 export async function openSystemSettings(runtime: Runtime, page: SettingsPage): Promise<void> {
   await attemptTask(
     runtime,
+    'openSystemSettings',
     'Couldn’t open that page. Find Brimful in your phone’s settings.',
     () => runtime.device.openSystemSettings(page),
   );

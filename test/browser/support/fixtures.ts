@@ -1,11 +1,10 @@
 import { test as base, expect } from '@playwright/test';
+import { emulatePhone, PHONES } from '../../../scripts/phones';
 import { startPreviewServer } from '../../../scripts/previewServer';
 import { DEFAULT_NOW } from '../../support/clock';
 import { AppPage } from './AppPage';
 
-export { expect };
-
-export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
+export { expect, PHONES };
 
 export const test = base.extend({
   previewServer: [
@@ -33,7 +32,10 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  app: async ({ page }, provide) => {
+  phone: [PHONES.usual, { option: true }],
+
+  app: async ({ page, phone }, provide) => {
+    await emulatePhone(page, phone);
     await page.clock.install({ time: DEFAULT_NOW });
     await provide(new AppPage(page));
   },

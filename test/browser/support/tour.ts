@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { openPreview } from '../../../scripts/browserProfile';
-import { buildEntry, buildFixedReminder, buildIntervalReminder } from '../../support/records';
+import { buildEntry } from '../../support/records';
+import { TOUR_REMINDERS, tourReminders } from './tourReminders';
+import { tourHistory, tourStats } from './tourReports';
 
 const LONGEST_NAME = 'W'.repeat(40);
 
@@ -15,10 +17,7 @@ const TOUR_CONTENTS = {
     buildEntry(5000, '2027-01-20T18:00:00.000+01:00'),
     buildEntry(250, '2027-01-21T09:00:00.000+01:00'),
   ],
-  reminders: [
-    buildFixedReminder({ label: LONGEST_NAME, advance: true }),
-    buildIntervalReminder({ intervalMin: 60, windowStart: '06:00', windowEnd: '23:00' }),
-  ],
+  reminders: TOUR_REMINDERS,
 };
 
 /** Visits every screen, sheet and dialog, and awaits `inspectView(viewName)` on each. */
@@ -62,48 +61,6 @@ async function tourEmptyTabs(app, visitView) {
   await visitView('Reminders, empty', 'No reminders yet.');
 }
 
-async function tourHistory(app, visitView) {
-  await app.openTab('History');
-  const expectedTexts = { Day: 'Goal met', Month: 'Wednesday 20', Year: 'December' };
-  for (const [period, expectedText] of Object.entries(expectedTexts)) {
-    await app.selectOption(period);
-    await visitView(`History, ${period}`, expectedText);
-  }
-}
-
-async function tourStats(app, visitView) {
-  await app.openTab('Stats');
-  const expectedTexts = {
-    Day: 'By hour, in',
-    Week: 'By day, in',
-    Month: 'January 2027',
-    Year: 'By month, in',
-    'All time': '4 days logged',
-  };
-  for (const [period, expectedText] of Object.entries(expectedTexts)) {
-    await app.selectOption(period);
-    await visitView(`Stats, ${period}`, expectedText);
-  }
-}
-
-async function tourReminders(app, visitView) {
-  await app.openTab('Reminders');
-  await visitView('Reminders, permission denied', 'not delivered');
-  await app.pressButton('Open settings');
-  await visitView('System settings dialog', 'Return to Brimful');
-  await app.selectOption('Notifications on');
-  await app.pressButton('Return to Brimful');
-  await visitView('Reminders, capped', 'Set until');
-
-  await app.pressButton(/^At my desk/);
-  await visitView('Reminder form, interval', 'Every (minutes)');
-  await app.selectOption('Fixed time');
-  await visitView('Reminder form, fixed time', '1 reminder a day');
-  await app.pressButton('Back');
-  await visitView('Discard dialog', 'Discard your changes?');
-  await app.pressButton('Discard');
-}
-
 async function tourProfile(app, visitView) {
   await app.openTab('Profile');
   await visitView('Profile', 'Quick-add amounts');
@@ -124,7 +81,7 @@ async function tourProfile(app, visitView) {
 
 async function tourToday(app, visitView) {
   await app.openTab('Today');
-  await visitView('Today', '1 drink');
+  await visitView('Today', 'Today’s drinks');
   await app.openSheet('8.5 fl oz, 09:00');
   await app.amountInput.fill('999');
   await visitView('Entry sheet, invalid edit', 'Enter 0.4–169.0 fl oz');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, TurboModuleRegistry } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { SHEET_CLOSE_DURATION_MS } from '@/components/sheet/SheetHost';
+import { SHEET_CLOSE_DURATION_MS } from '@/features/sheet/useSheet';
 import { IS_ANDROID } from '../../platform/platforms';
 
 export async function advanceTime(durationMs) {
@@ -21,7 +21,13 @@ export async function pressControl(role, name) {
 
 export const pressButton = (name) => pressControl('button', name);
 export const chooseOption = (name) => pressControl('radio', name);
-export const toggleSwitch = (name) => pressControl('switch', name);
+
+export async function toggleSwitch(name) {
+  const element = screen.getByRole('switch', { name });
+  // The native view's prop is `value` on iOS and `on` on Android.
+  fireEvent(element, 'valueChange', !(element.props.value ?? element.props.on));
+  await flushUpdates();
+}
 
 export async function openTab(name) {
   fireEvent.press(screen.getByLabelText(name));

@@ -10,6 +10,7 @@ jest.mock('@/shell/routes', () => {
 
 jest.mock('expo-linking', () => ({
   createURL: (path) => `brimful://${path}`,
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(() => null),
   addEventListener: jest.fn(() => ({ remove() {} })),
 }));

@@ -26,9 +26,9 @@ const INVALID_ASSIGNMENTS = {
     'weekStart = 7',
   ],
   GoalPeriod: [
-    'goalMl = 499, metFromMl = 499',
+    'goalMl = 499',
     'goalMl = 6001',
-    'metFromMl = goalMl + 1',
+    "unit = 'cups'",
     "effectiveFrom = '2027-01-21'",
     "effectiveFrom = '2027-01-32' WHERE id = 'second'",
   ],

@@ -45,7 +45,8 @@ describe.each(FORMAT_VERSIONS)('the fixture of format %i', (version) => {
     expect({
       ...(await readContents(database)),
       snoozes: await reminders.listSnoozes(),
-      handledPresses: await database.queryRows('SELECT id FROM HandledPress'),
+      handledPresses: await database.queryRows('SELECT * FROM HandledPress'),
+      answeredFirings: await database.queryRows('SELECT * FROM AnsweredFiring'),
       dayTotals: await statistics.listDayTotals(ALL_DAYS),
       hourTotals: await statistics.listHourTotals(ALL_DAYS),
     }).toMatchObject(readExpectedContents(version));

@@ -5,7 +5,7 @@ import { readTables } from '../readTables';
 import { readFixtureBytes } from './fixtures';
 
 const ADDED_MIGRATIONS = ['DROP TABLE Snooze', 'CREATE TABLE Note (text TEXT)'];
-const ALL_MIGRATIONS = [...MIGRATIONS, ...ADDED_MIGRATIONS];
+const ALL_MIGRATIONS = [...MIGRATIONS, ...ADDED_MIGRATIONS.map((sql) => () => sql)];
 let file;
 
 beforeEach(async () => {

@@ -43,7 +43,7 @@ test.each([
   ['Stats by day', createReportReader(readStatsReport, 'day')],
   ['Stats by week', createReportReader(readStatsReport, 'week')],
   ['History by day', createReportReader(readHistoryReport, 'day')],
-  ['a delete', ({ repository }) => repository.entries.delete(['entry-id'])],
+  ['a delete', ({ repository }) => repository.entries.delete('entry-id')],
 ])('%s searches by index and scans no history table', async (_, runAction) => {
   const plan = await explainStatements(runAction);
 

@@ -25,5 +25,5 @@ test.each([
   ['2027-01-05', '5 Jan'],
   ['2026-12-31', '31 Dec 2026'],
 ])('the day %s displays as %s', (dayKey, expected) => {
-  expect(formatShortDay(dayKey, '2027-01-21')).toBe(expected);
+  expect(formatShortDay(dayKey, '2027-01-21', BRITISH_LOCALE)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { editEntry, sortNewestFirst } from '@/domain/entries';
+import { applyEntryChange, editEntry } from '@/domain/entries';
 import { DEFAULT_NOW } from '../../support/clock';
 import { buildEntry } from '../../support/records';
 
@@ -18,6 +18,7 @@ test('editing loggedAt recomputes dayKey', () => {
 
 test('entries are ordered by instant, not by written time', () => {
   const later = buildEntry(250, '2027-01-21T01:00:00.000+01:00');
+  const change = { kind: 'insert', entry: TOKYO_ENTRY };
 
-  expect(sortNewestFirst([TOKYO_ENTRY, later])).toEqual([later, TOKYO_ENTRY]);
+  expect(applyEntryChange([later], change, '2027-01-21')).toEqual([later, TOKYO_ENTRY]);
 });

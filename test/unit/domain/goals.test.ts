@@ -1,30 +1,31 @@
 import { validateAmountDraft } from '@/domain/amountInput';
 import { convertToMl, GOAL_LIMITS } from '@/domain/amounts';
-import { createGoal, findGoalForDay, isGoalMet } from '@/domain/goals';
+import { findGoalForDay, isGoalMet } from '@/domain/goals';
+import { sumEntries } from '@/domain/intake';
 import cases from '../../cases/amounts.json';
-import { ML, OZ } from './formats';
+import { OZ } from './formats';
 
-function parseGoal(text, format) {
-  const result = validateAmountDraft({ text, exactMl: null }, GOAL_LIMITS, format);
-  return result.isValid ? createGoal(result.value) : { goalMl: null };
-}
+test.each(cases.goalFromOz)('a goal of $typedOz fl oz is $goalMl', ({ typedOz, goalMl }) => {
+  const result = validateAmountDraft({ text: typedOz, exactMl: null }, GOAL_LIMITS, OZ);
 
-test.each(cases.goalFromOz)('a goal of $typedOz fl oz is $goalMl', ({ typedOz, ...expected }) => {
-  expect(parseGoal(typedOz, OZ)).toEqual(expected);
+  expect(result.value ?? null).toBe(goalMl);
 });
 
 test.each([
   [1999, false],
   [2000, true],
-])('%i ml against a 2000 ml goal gives isGoalMet=%s', (totalMl, expected) => {
-  expect(isGoalMet(totalMl, parseGoal('2000', ML))).toBe(expected);
+])('%i ml against a 2000 ml goal gives isGoalMet=%s', (amountMl, expected) => {
+  expect(isGoalMet(sumEntries([{ amountMl }]), { goalMl: 2000, unit: 'ml' })).toBe(expected);
 });
 
-test.each([1, 2, 4, 8, 16, 32, 64])('64 fl oz in drinks of %i meets a 64 fl oz goal', (drinkOz) => {
-  const totalMl = (64 / drinkOz) * convertToMl(drinkOz, 'oz');
+test.each([0.4, 1, 2, 4, 8, 16, 32, 64])(
+  '64 fl oz in entries of %d meets a 64 fl oz goal',
+  (entryOz) => {
+    const entries = Array(64 / entryOz).fill({ amountMl: convertToMl(entryOz, 'oz') });
 
-  expect(isGoalMet(totalMl, parseGoal('64', OZ))).toBe(true);
-});
+    expect(isGoalMet(sumEntries(entries), { goalMl: 1893, unit: 'oz' })).toBe(true);
+  },
+);
 
 test.each([
   ['2027-01-20', 2000],

@@ -5,6 +5,7 @@ import {
   listDays,
   shiftByUnit,
 } from '@/domain/periods';
+import { BRITISH_LOCALE } from '../../standIns/testDevice';
 import { setTimeZone } from '../../support/clock';
 
 test.each([
@@ -55,5 +56,7 @@ test.each([
   ['year', '2026-01-01', '2026-12-31', '2026'],
   ['all', '2025-03-01', '2027-01-31', 'Since March 2025'],
 ])('the %s period from %s to %s is titled %j', (kind, firstDay, lastDay, expected) => {
-  expect(formatPeriodTitle(kind, { firstDay, lastDay }, '2027-01-21')).toBe(expected);
+  expect(formatPeriodTitle(kind, { firstDay, lastDay }, '2027-01-21', BRITISH_LOCALE)).toBe(
+    expected,
+  );
 });

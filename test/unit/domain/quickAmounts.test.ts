@@ -10,12 +10,14 @@ test.each([
 });
 
 test('an amount that displays differently from the others is accepted', () => {
-  expect(validateQuickAmount({ text: '251', exactMl: null }, [250], ML).value.amountMl).toBe(251);
+  expect(validateQuickAmount({ text: '251', exactMl: null }, [250], ML).value).toBe(251);
 });
 
 test.each([
-  [0, 1, [250, 150, 350]],
-  [2, 1, [150, 350, 250]],
-])('moves index %i to index %i', (fromIndex, toIndex, expected) => {
-  expect(moveAmount([150, 250, 350], fromIndex, toIndex)).toEqual(expected);
+  [150, 1, [250, 150, 350]],
+  [350, -1, [150, 350, 250]],
+  [150, -1, [150, 250, 350]],
+  [500, -1, [150, 250, 350]],
+])('moving %i ml by %i gives %j', (amountMl, offset, expected) => {
+  expect(moveAmount([150, 250, 350], amountMl, offset)).toEqual(expected);
 });

@@ -6,7 +6,7 @@ test.each([
   [501, 2, 251],
   [0, 0, null],
 ])('%i ml over %i logged days averages %s', (totalMl, loggedDayCount, expected) => {
-  expect(getDailyAverage({ totalMl, loggedDayCount })).toBe(expected);
+  expect(getDailyAverage({ totalMl, loggedDayCount }, 'ml')).toBe(expected);
 });
 
 test('a tie for the busiest hour goes to the earliest', () => {

@@ -46,3 +46,15 @@ test('only a count of one is singular', () => {
     '2 days',
   ]);
 });
+
+test.each(['a', '👩'])('320 × %s joined by U+200D is refused', (character) => {
+  expect(validateName(Array(320).fill(character).join('\u200d')).isValid).toBe(false);
+});
+
+test.each([
+  ['41 joined letters', Array(41).fill('a').join('\u200d')],
+  ['41 joined emoji', Array(41).fill('👩').join('\u200d')],
+  ['a letter under 100 marks', `a${'\u0301'.repeat(100)}`],
+])('%s is refused', (_, text) => {
+  expect(validateName(text).isValid).toBe(false);
+});

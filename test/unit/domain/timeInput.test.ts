@@ -1,8 +1,14 @@
-import { resolveTimeDraft, validateTimeDraft } from '@/domain/timeInput';
+import {
+  chooseCatchUpTime,
+  resolveTimeDraft,
+  suggestYesterday,
+  validateTimeDraft,
+} from '@/domain/timeInput';
 import { DEFAULT_NOW, setTimeZone } from '../../support/clock';
+import { buildEntry } from '../../support/records';
 
-function validatePickedTime(dayKey, clockTime) {
-  return validateTimeDraft({ kind: 'picked', dayKey, clockTime }, new Date(DEFAULT_NOW));
+function validatePickedTime(dayKey, clockTime, now = DEFAULT_NOW) {
+  return validateTimeDraft({ kind: 'picked', dayKey, clockTime }, new Date(now), '2000-01-01');
 }
 
 test.each([
@@ -44,4 +50,32 @@ test('an unedited time keeps its offset and skips the future check', () => {
   const loggedAt = '2027-01-23T08:00:12.345+09:00';
 
   expect(validateTimeDraft({ kind: 'stored', loggedAt }, new Date()).value).toBe(loggedAt);
+});
+
+test('a time 60.001 s ahead is refused', () => {
+  expect(validatePickedTime('2027-01-21', '15:11', '2027-01-21T15:09:59.999+01:00').isValid).toBe(
+    false,
+  );
+});
+
+test.each([
+  ['2027-01-21', '23:00', { kind: 'picked', dayKey: '2027-01-20', clockTime: '23:00' }],
+  ['2027-01-21', '09:00', null],
+  ['2027-01-22', '09:00', null],
+])('the alternative to %s %s is %j', (dayKey, clockTime, expected) => {
+  expect(suggestYesterday({ kind: 'picked', dayKey, clockTime }, new Date())).toEqual(expected);
+});
+
+test.each([
+  [[], '09:00'],
+  [['08:59'], '09:00'],
+  [['09:00'], '12:00'],
+  [['13:30', '07:00'], '15:00'],
+  [['21:00'], '19:00'],
+])('after entries at %j, a forgotten entry starts at %s', (clockTimes, expected) => {
+  const entries = clockTimes.map((clockTime) =>
+    buildEntry(250, `2027-01-20T${clockTime}:00.000+01:00`),
+  );
+
+  expect(chooseCatchUpTime(entries)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { selectTodayTotal } from '@/store/selectors';
+import { selectTodayIntake } from '@/store/selectors';
 import { flushPromises } from '../../support/clock';
 import { createInstallation } from '../../support/installation';
 import { launchRuntime } from '../../support/launchRuntime';
@@ -11,8 +11,8 @@ export async function launchApp(options) {
     runtime: await launchRuntime(installation),
 
     getState: () => app.runtime.store.getState(),
-    getTodayTotal: () => selectTodayTotal(app.getState()),
-    listNotices: (kind) => app.getState().notices.filter((notice) => notice.kind === kind),
+    getTodayTotal: () => selectTodayIntake(app.getState()).totalMl,
+    getToast: () => app.getState().toast,
     listPending: () => app.scheduler.system.getState().pending,
     readEntries: async () => (await app.readContents()).entries,
 

@@ -49,9 +49,10 @@ describe('a new day', () => {
     setNow(NEXT_MORNING);
 
     await addEntry(app.runtime, 250);
+    await flushPromises();
 
     expect(app.device.announceMessage).toHaveBeenCalledWith(
-      'Drink added. 250 ml of 2000 ml today.',
+      'Added 250 ml. 250 ml of 2000 ml today.',
     );
   });
 

@@ -1,5 +1,5 @@
 import { addEntry } from '@/store/entries';
-import { selectCurrentStreak } from '@/store/selectors';
+import { selectAmountUsage, selectCurrentStreak } from '@/store/selectors';
 import { DEFAULT_NOW, flushPromises } from '../../support/clock';
 import { buildEntry } from '../../support/records';
 import { launchApp } from './launchApp';
@@ -70,12 +70,13 @@ test('each tap plays a haptic at once, and the one that reaches the goal plays s
 });
 
 test.each([
-  [250, 'Drink added. 250 ml of 2000 ml today.'],
-  [2000, 'Drink added. 2000 ml of 2000 ml today. Goal reached.'],
+  [250, 'Added 250 ml. 250 ml of 2000 ml today.'],
+  [2000, 'Added 2000 ml. 2000 ml of 2000 ml today. Goal reached.'],
 ])('a drink of %i ml is announced with the new total', async (amountMl, expected) => {
   const app = await launchApp();
 
   await addEntry(app.runtime, amountMl);
+  await flushPromises();
 
   expect(app.device.announceMessage.mock.calls).toEqual([[expected]]);
 });
@@ -102,5 +103,39 @@ test('amount usage covers 30 days, most logged first and then most recent', asyn
   await addEntry(app.runtime, 330);
   await flushPromises();
 
-  expect(app.getState().amountUsage.map(({ amountMl }) => amountMl)).toEqual([420, 330, 600]);
+  expect(selectAmountUsage(app.getState()).map(({ amountMl }) => amountMl)).toEqual([
+    420, 330, 600,
+  ]);
+});
+
+test('an entry for another day is announced with that day’s total', async () => {
+  const app = await launchApp({ entries: [buildEntry(900, '2027-01-20T09:00:00.000+01:00')] });
+
+  await addEntry(app.runtime, 500, '2027-01-20T12:00:00.000+01:00');
+  await flushPromises();
+
+  expect(app.device.announceMessage).toHaveBeenCalledWith(
+    'Added 500 ml to yesterday. 1400 ml of 2000 ml for yesterday.',
+  );
+});
+
+test('a quick add runs one statement', async () => {
+  const app = await launchApp();
+  app.shouldStatementFail.mockClear();
+
+  await addEntry(app.runtime, 250);
+  await flushPromises();
+
+  expect(app.shouldStatementFail).toHaveBeenCalledTimes(1);
+});
+
+test('a failed write is logged with its operation and cause', async () => {
+  const app = await launchApp();
+  app.setWritesFailing(true);
+
+  await addEntry(app.runtime, 250);
+
+  expect(app.logger.logError.mock.calls).toEqual([
+    ['addEntry', new Error('database or disk is full')],
+  ]);
 });

@@ -23,12 +23,27 @@ export function indexTotals(rows, keyName) {
   return Object.fromEntries(rows.map((row) => [row[keyName], row.totalMl]));
 }
 
+/** The tenths of a fl oz that each typed amount is, by its stored ml. */
+const TYPED_TENTHS = new Map(
+  Array.from({ length: 2100 }, (_, tenths) => [Math.round(tenths * 2.95735), tenths]),
+);
+
+/** The fl oz total of `entries`, in whole tenths. */
+export function sumTenths(entries) {
+  const tenths = entries.map(({ amountMl }) => TYPED_TENTHS.get(amountMl) ?? amountMl / 2.95735);
+  return Math.round(tenths.reduce((sum, value) => sum + value, 0));
+}
+
 /** `goals` ascends by `effectiveFrom`. */
 function listMetDays(entries, goals) {
   const totals = sumByDay(entries);
-  return Object.keys(totals).filter(
-    (dayKey) => totals[dayKey] >= goals.findLast((goal) => goal.effectiveFrom <= dayKey).metFromMl,
-  );
+  return Object.keys(totals).filter((dayKey) => {
+    const { goalMl, unit } = goals.findLast((goal) => goal.effectiveFrom <= dayKey);
+    const dayEntries = entries.filter((entry) => entry.dayKey === dayKey);
+    return unit === 'ml'
+      ? totals[dayKey] >= goalMl
+      : sumTenths(dayEntries) >= Math.round(goalMl / 2.95735);
+  });
 }
 
 export function summarizeEntries(entries, goals) {

@@ -1,14 +1,19 @@
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { deleteEntry, addEntry, undoNotice, updateEntry } from '@/store/entries';
-import { setDailyGoal, updateProfile } from '@/store/preferences';
-import { buildGoal } from '../../../support/records';
+import { addEntry, deleteEntry, updateEntry } from '@/store/entries';
+import { setDailyGoal, setUnit, updateSettings } from '@/store/preferences';
+import { moveQuickAmount, removeQuickAmount, replaceAllQuickAmounts } from '@/store/quickAmounts';
+import { selectQuickAmountsMl } from '@/store/selectors';
+
+const DEFAULT_AMOUNTS_ML = [150, 250, 350, 500];
+const REPLACE_KEYWORDS = ['DELETE', 'INSERT', 'COMMIT'];
 
 /** Entries are keyed by `createdAt`, because the app chooses their ids. */
 export function createModel() {
   return {
     entries: new Map(),
-    deletedEntries: new Map(),
-    goals: [{ ...buildGoal(2000), effectiveFrom: '2000-01-01' }],
+    quickAmountsMl: DEFAULT_AMOUNTS_ML,
+    quietHours: { quietStart: '22:00', quietEnd: '07:00' },
+    goals: [{ goalMl: 2000, unit: 'ml', effectiveFrom: '2000-01-01' }],
     unit: 'ml',
     /** Whether the Log button of each delivered notification has stored its drink. */
     isLoggedByNotificationId: new Map(),
@@ -29,10 +34,23 @@ function putEntry(model, amountMl, loggedAt, createdAt = getTimestamp()) {
   });
 }
 
+function putGoal(model, goalMl) {
+  const today = toDayKey(new Date());
+  // A zone change can leave goals after today. Each stays if an entry was logged under it.
+  const findGoal = (dayKey) => model.goals.findLast(({ effectiveFrom }) => effectiveFrom <= dayKey);
+  const usedGoals = [...model.entries.values()].map(({ dayKey }) => findGoal(dayKey));
+  model.goals = [
+    ...model.goals.filter(({ effectiveFrom }) => effectiveFrom < today),
+    { goalMl: goalMl ?? findGoal(today).goalMl, unit: model.unit, effectiveFrom: today },
+    ...model.goals.filter((goal) => goal.effectiveFrom > today && usedGoals.includes(goal)),
+  ];
+}
+
 function pressLogButton({ app, model, canRun }, notificationId) {
   if (!model.isLoggedByNotificationId.get(notificationId) && canRun('INSERT', 'COMMIT')) {
     model.isLoggedByNotificationId.set(notificationId, true);
-    putEntry(model, 150, getTimestamp());
+    const { request } = app.scheduler.system.getState().deliveries[notificationId];
+    putEntry(model, request.logButton.amountMl, getTimestamp());
   }
   return app.scheduler.respond(notificationId, 'log');
 }
@@ -60,42 +78,51 @@ export const COMMANDS = {
   deleteEntry({ app, model, canRun, visibleEntries }, { index }) {
     const entry = pickItem(visibleEntries, index);
     if (!entry) return;
-    if (canRun('DELETE') && model.entries.has(entry.createdAt)) {
-      model.deletedEntries.set(entry.createdAt, model.entries.get(entry.createdAt));
-      model.entries.delete(entry.createdAt);
-    }
+    if (canRun('DELETE')) model.entries.delete(entry.createdAt);
     return deleteEntry(app.runtime, entry);
   },
 
-  undoLog({ app, model, canRun }) {
-    const [notice] = app.listNotices('logged');
-    if (!notice) return;
-    if (canRun('DELETE')) {
-      notice.entries.forEach(({ createdAt }) => model.entries.delete(createdAt));
-    }
-    return undoNotice(app.runtime, notice);
-  },
-
-  undoDelete({ app, model, canRun }, { index }) {
-    const notice = pickItem(app.listNotices('deleted'), index);
-    if (!notice) return;
-    const { createdAt } = notice.entry;
-    if (canRun('INSERT')) model.entries.set(createdAt, model.deletedEntries.get(createdAt));
-    return undoNotice(app.runtime, notice);
-  },
-
   setGoal({ app, model, canRun }, { goalMl }) {
-    const today = toDayKey(new Date());
-    if (canRun('DELETE', 'INSERT', 'COMMIT')) {
-      const earlierGoals = model.goals.filter(({ effectiveFrom }) => effectiveFrom < today);
-      model.goals = [...earlierGoals, { ...buildGoal(goalMl), effectiveFrom: today }];
-    }
-    return setDailyGoal(app.runtime, buildGoal(goalMl));
+    if (canRun(...REPLACE_KEYWORDS)) putGoal(model, goalMl);
+    return setDailyGoal(app.runtime, goalMl);
   },
 
   setUnit({ app, model, canRun }, { unit }) {
-    if (canRun('UPDATE')) model.unit = unit;
-    return updateProfile(app.runtime, { unit });
+    if (canRun(...REPLACE_KEYWORDS) && unit !== model.unit) {
+      model.unit = unit;
+      putGoal(model);
+    }
+    return setUnit(app.runtime, unit);
+  },
+
+  setQuietTime({ app, model, canRun }, { index }) {
+    const changes =
+      index % 2 === 0 ? { quietStart: `2${index % 4}:30` } : { quietEnd: `0${index % 8}:30` };
+    if (canRun('UPDATE')) Object.assign(model.quietHours, changes);
+    return updateSettings(app.runtime, changes);
+  },
+
+  removeQuickAmount({ app, model, canRun }, { index }) {
+    const removedMl = pickItem(selectQuickAmountsMl(app.getState()), index);
+    if (canRun(...REPLACE_KEYWORDS) && model.quickAmountsMl.length > 1) {
+      model.quickAmountsMl = model.quickAmountsMl.filter((amountMl) => amountMl !== removedMl);
+    }
+    return removeQuickAmount(app.runtime, removedMl);
+  },
+
+  moveQuickAmountUp({ app, model, canRun }, { index }) {
+    const movedMl = pickItem(selectQuickAmountsMl(app.getState()), index);
+    const amountsMl = model.quickAmountsMl;
+    const position = amountsMl.indexOf(movedMl);
+    if (canRun(...REPLACE_KEYWORDS) && position > 0) {
+      model.quickAmountsMl = amountsMl.toSpliced(position - 1, 2, movedMl, amountsMl[position - 1]);
+    }
+    return moveQuickAmount(app.runtime, movedMl, -1);
+  },
+
+  resetQuickAmounts({ app, model, canRun }) {
+    if (canRun(...REPLACE_KEYWORDS)) model.quickAmountsMl = DEFAULT_AMOUNTS_ML;
+    return replaceAllQuickAmounts(app.runtime, DEFAULT_AMOUNTS_ML);
   },
 
   pressNotification(context) {

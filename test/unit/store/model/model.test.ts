@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
 import { getNextMidnight, toDayKey } from '@/domain/days';
-import { selectCurrentStreak, selectTodayEntries } from '@/store/selectors';
+import { deleteEntry } from '@/store/entries';
+import { selectCurrentStreak, selectQuickAmountsMl, selectTodayEntries } from '@/store/selectors';
+import { undoNewestChange } from '@/store/undo';
 import { DEFAULT_TIME_ZONE, flushPromises, setNow, setTimeZone } from '../../../support/clock';
 import { buildFixedReminder } from '../../../support/records';
 import { CLOCK_CHANGES } from '../../clockChanges';
@@ -10,11 +12,20 @@ import { COMMANDS, createModel } from './commands';
 
 const RUN_COUNT = 20;
 const STEPS_PER_RUN = 50;
+const MAX_BATCH_DURATION_MS = 300_000;
 
 /** What happens between two batches of commands. */
 const EVENTS = {
   advanceClock: () => jest.advanceTimersByTimeAsync(2000),
   restartApp: (app) => app.restart(),
+  async deleteAndUndo(app) {
+    const entries = (await app.readEntries()).slice(-3);
+    for (const entry of entries) await deleteEntry(app.runtime, entry);
+    for (let undoCount = 0; undoCount < entries.length; undoCount++) {
+      void undoNewestChange(app.runtime);
+      await jest.advanceTimersByTimeAsync(500);
+    }
+  },
   async passMidnight() {
     setNow(getNextMidnight(new Date()).getTime() - 1);
     await jest.advanceTimersByTimeAsync(60_000);
@@ -40,15 +51,17 @@ const step = fc.record({
     { weight: 3, arbitrary: fc.constant(null) },
     { weight: 1, arbitrary: fc.constantFrom('INSERT', 'UPDATE', 'DELETE', 'COMMIT') },
   ),
+  writeDelayMs: fc.constantFrom(0, 1000),
   event: fc.oneof(fc.constant('advanceClock'), fc.constantFrom(...Object.keys(EVENTS))),
   timeZone: fc.constantFrom(...CLOCK_CHANGES.map(({ timeZone }) => timeZone)),
 });
 
 /** Starts every command before any of their writes completes. */
-async function runCommands(app, model, { commands, failingKeyword }) {
+async function runCommands(app, model, { commands, failingKeyword, writeDelayMs }) {
   const storedEntries = await app.readEntries();
   const canRun = (...keywords) => !keywords.includes(failingKeyword);
   app.shouldStatementFail.mockImplementation((sql) => !canRun(sql.match(/\w+/)[0]));
+  app.setWriteDelay(writeDelayMs);
 
   const actions = commands.map(({ name, ...parameters }) => {
     // Gives each entry a unique `createdAt`.
@@ -56,6 +69,8 @@ async function runCommands(app, model, { commands, failingKeyword }) {
     const visibleEntries = [...storedEntries, ...selectTodayEntries(app.getState())];
     return COMMANDS[name]({ app, model, canRun, visibleEntries }, parameters);
   });
+  if (writeDelayMs > 0) await jest.advanceTimersByTimeAsync(MAX_BATCH_DURATION_MS);
+  app.setWriteDelay(0);
   await Promise.all(actions);
   await flushPromises();
   app.shouldStatementFail.mockReset();
@@ -71,12 +86,10 @@ function formatEntries(entries) {
 }
 
 function formatGoals(goals) {
-  return goals.map(
-    ({ effectiveFrom, goalMl, metFromMl }) => `${effectiveFrom} ${goalMl} ${metFromMl}`,
-  );
+  return goals.map(({ effectiveFrom, goalMl, unit }) => `${effectiveFrom} ${goalMl} ${unit}`);
 }
 
-function expectStoreToMatch(app, { entries, goals, unit }) {
+function expectStoreToMatch(app, { entries, goals, unit, quickAmountsMl, quietHours }) {
   const state = app.getState();
   const allEntries = [...entries.values()];
   const today = toDayKey(new Date());
@@ -86,6 +99,8 @@ function expectStoreToMatch(app, { entries, goals, unit }) {
     goals: formatGoals(state.goals),
     unit: state.profile.unit,
     streak: selectCurrentStreak(state),
+    quickAmountsMl: selectQuickAmountsMl(state),
+    settings: state.settings,
     logButtonTitles: app.listPending().map(({ logButton }) => logButton.title),
   }).toEqual({
     today,
@@ -93,7 +108,13 @@ function expectStoreToMatch(app, { entries, goals, unit }) {
     goals: formatGoals(goals),
     unit,
     streak: countStreaks(allEntries, goals, today).current,
-    logButtonTitles: Array(2).fill(unit === 'ml' ? 'Log 150 ml' : 'Log 5.1 fl oz'),
+    quickAmountsMl,
+    settings: expect.objectContaining(quietHours),
+    logButtonTitles: Array(2).fill(
+      unit === 'ml'
+        ? `Log ${quickAmountsMl[0]} ml`
+        : `Log ${(quickAmountsMl[0] / 29.5735).toFixed(1)} fl oz`,
+    ),
   });
 }
 

@@ -1,6 +1,6 @@
-import { undoNotice } from '@/store/entries';
-import { setQuickAmounts } from '@/store/preferences';
-import { DEFAULT_NOW, setNow } from '../../../support/clock';
+import { replaceAllQuickAmounts } from '@/store/quickAmounts';
+import { undoNewestChange } from '@/store/undo';
+import { DEFAULT_NOW, flushPromises, setNow } from '../../../support/clock';
 import { buildFixedReminder } from '../../../support/records';
 import { launchApp } from '../launchApp';
 
@@ -34,7 +34,7 @@ test('Log uses the new time zone before the app has restarted in it', async () =
 });
 
 test('Log stores the amount on the button after the quick amounts have changed', async () => {
-  await setQuickAmounts(app.runtime, [500]);
+  await replaceAllQuickAmounts(app.runtime, [500]);
 
   await reportPress('log');
 
@@ -49,7 +49,8 @@ test('a press that arrives during launch is handled after loading', async () => 
 
 test('a replay does not restore a drink that was undone', async () => {
   await reportPress('log');
-  await undoNotice(app.runtime, app.listNotices('logged')[0]);
+  void undoNewestChange(app.runtime);
+  await flushPromises();
 
   await reportPress('log');
 
@@ -83,7 +84,7 @@ describe.each([
     await reportPress(kind);
 
     expect(await readRows()).toHaveLength(1);
-    expect(app.getState().notices).toEqual([]);
+    expect(app.getToast()).toBeNull();
   });
 
   test('acts again on the next delivery of the same notification', async () => {

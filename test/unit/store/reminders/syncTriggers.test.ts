@@ -1,8 +1,9 @@
-import { deleteEntry, addEntry } from '@/store/entries';
-import { setDailyGoal, setQuickAmounts, updateProfile, updateSettings } from '@/store/preferences';
+import { addEntry, deleteEntry } from '@/store/entries';
+import { setDailyGoal, setUnit, updateSettings } from '@/store/preferences';
+import { replaceAllQuickAmounts } from '@/store/quickAmounts';
 import { updateReminder } from '@/store/reminders/edits';
 import { DEFAULT_NOW, flushPromises, setNow, setTimeZone } from '../../../support/clock';
-import { buildEntry, buildGoal, buildIntervalReminder } from '../../../support/records';
+import { buildEntry, buildIntervalReminder } from '../../../support/records';
 import { launchApp } from '../launchApp';
 
 const REMINDER = buildIntervalReminder();
@@ -22,8 +23,8 @@ test.each([
   ['the Log button', (app) => app.scheduler.respond(app.deliverNext(), 'log')],
   ['the Snooze button', (app) => app.scheduler.respond(app.deliverNext(), 'snooze')],
   ['midnight', () => jest.advanceTimersByTimeAsync(60_000)],
-  ['a new first quick amount', (app) => setQuickAmounts(app.runtime, [330])],
-  ['a unit change', (app) => updateProfile(app.runtime, { unit: 'oz' })],
+  ['a new first quick amount', (app) => replaceAllQuickAmounts(app.runtime, [330])],
+  ['a unit change', (app) => setUnit(app.runtime, 'oz')],
   ['meeting the goal', (app) => addEntry(app.runtime, 2000)],
 ])('%s extends the plan to seven days from now', async (_, runTrigger) => {
   const app = await launchApp({ reminders: [REMINDER] });
@@ -47,8 +48,8 @@ test('a drink that leaves the goal unmet causes no sync', async () => {
 test('every Log button follows the first quick amount and the unit', async () => {
   const app = await launchApp({ reminders: [REMINDER] });
 
-  await setQuickAmounts(app.runtime, [250, 150]);
-  await updateProfile(app.runtime, { unit: 'oz' });
+  await replaceAllQuickAmounts(app.runtime, [250, 150]);
+  await setUnit(app.runtime, 'oz');
   await flushPromises();
 
   const expected = Array(35).fill({ title: 'Log 8.5 fl oz', amountMl: 250 });
@@ -80,7 +81,7 @@ describe('pausing when the goal is met', () => {
 
   test.each([
     ['the total drops', (runtime) => deleteEntry(runtime, entry)],
-    ['the goal rises', (runtime) => setDailyGoal(runtime, buildGoal(2500))],
+    ['the goal rises', (runtime) => setDailyGoal(runtime, 2500)],
     ['it is switched off', (runtime) => updateSettings(runtime, { pauseWhenGoalMet: false })],
   ])('ends when %s', async (_, runAction) => {
     const settings = { pauseWhenGoalMet: true };

@@ -1,0 +1,1 @@
+export { IdentitySheet as default } from '@/screens/profile/IdentitySheet';

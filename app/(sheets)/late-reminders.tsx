@@ -1,0 +1,1 @@
+export { LateRemindersSheet as default } from '@/screens/reminders/LateRemindersSheet';

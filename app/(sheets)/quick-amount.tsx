@@ -1,0 +1,1 @@
+export { QuickAmountSheet as default } from '@/screens/profile/QuickAmountSheet';

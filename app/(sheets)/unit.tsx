@@ -1,0 +1,1 @@
+export { UnitSheet as default } from '@/screens/profile/UnitSheet';

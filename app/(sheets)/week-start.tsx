@@ -1,0 +1,1 @@
+export { WeekStartSheet as default } from '@/screens/profile/SettingSheet';
