@@ -16,6 +16,7 @@ interface PendingSummary {
   reminderId: string;
   kind: NotificationKind;
   weekly: boolean;
+  daily: boolean;
   nextAt: string;
   title: string;
   body: string;
@@ -29,6 +30,8 @@ export interface DevHandles {
   /** The result of SQLite's `integrity_check`: "ok", or the first problem. */
   checkIntegrity(): Promise<string>;
   pending(): Promise<PendingSummary[]>;
+  /** The ids of the reminder notifications that are showing. */
+  delivered(): Promise<string[]>;
   setPermission(permission: PermissionStatus): Promise<void>;
   deliver(id: string): Promise<void>;
   respond(id: string, action: NotificationAction['kind']): Promise<void>;
@@ -54,15 +57,21 @@ export function createDevHandles(database: Database, scheduler: MemoryScheduler)
       scheduler.deliverDue();
       return scheduler.system
         .getState()
-        .pending.map(({ id, reminderId, kind, weekly, fireAtMs, title, body }) => ({
+        .pending.map(({ id, reminderId, kind, trigger, fireAtMs, title, body }) => ({
           id,
           reminderId,
           kind,
-          weekly: weekly !== null,
+          weekly: trigger.type === 'weekly',
+          daily: trigger.type === 'daily',
           nextAt: new Date(fireAtMs).toISOString(),
           title,
           body,
         }));
+    },
+
+    async delivered() {
+      scheduler.deliverDue();
+      return scheduler.listDeliveredIds();
     },
 
     setPermission: async (permission) => scheduler.system.setState({ permission }),

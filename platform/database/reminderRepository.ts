@@ -1,9 +1,38 @@
-import { toDayKey } from '@/domain/days';
 import type { Reminder } from '@/domain/model';
-import type { ReminderRepository, StoredReminder } from '@/services/reminderRepository';
-import { runInTransaction, type SqlConnection } from './connection';
+import type {
+  ReminderRepository,
+  StoredReminder,
+  SyncRecords,
+} from '@/services/reminderRepository';
+import type { SqlConnection, SqlValue } from './connection';
 import type { Database } from './database';
-import { insertRow, updateRow } from './rows';
+import { createPressRepository } from './pressRepository';
+import { insertRow, replaceRows, updateRow } from './rows';
+
+const SELECT_REMINDERS = 'SELECT * FROM Reminder ORDER BY rowid';
+
+/** Every sync makes this read, so one statement returns all of it. `?1` is the current instant. */
+const SELECT_SYNC_RECORDS = `
+  SELECT
+    (SELECT json_group_array(
+        json_object('id', id, 'reminderId', reminderId, 'dueAt', dueAt, 'fireAt', fireAt)
+      ) FROM Snooze) AS snoozes,
+    (SELECT json_group_array(
+        json_object('entryId', entryId, 'reminderId', reminderId, 'fireAt', fireAt)
+      ) FROM AnsweredFiring
+      WHERE julianday(fireAt) > julianday(?1)
+        AND EXISTS (SELECT 1 FROM WaterEntry WHERE id = entryId)) AS answeredFirings,
+    (SELECT loggedAt FROM WaterEntry
+      WHERE dayKey >= date(?1, '-1 day') AND julianday(loggedAt) <= julianday(?1, '+1 minute')
+      ORDER BY julianday(loggedAt) DESC LIMIT 1) AS latestEntryAt,
+    (SELECT json_group_object(id, json(notificationIds)) FROM Reminder) AS notificationIds
+`;
+
+interface SyncRecordsRow extends Pick<SyncRecords, 'latestEntryAt'> {
+  snoozes: string;
+  answeredFirings: string;
+  notificationIds: string;
+}
 
 type ReminderRow = Omit<StoredReminder, 'advance' | 'enabled' | 'notificationIds'> & {
   advance: number;
@@ -25,9 +54,15 @@ export function insertReminderRow(connection: SqlConnection, reminder: Reminder)
 }
 
 export function createReminderRepository(database: Database): ReminderRepository {
+  async function runStatement(sql: string, parameters: SqlValue[]): Promise<void> {
+    await database.runExclusive((connection) => connection.runAsync(sql, parameters));
+  }
+
   return {
+    ...createPressRepository(database),
+
     async list() {
-      const rows = await database.queryRows<ReminderRow>('SELECT * FROM Reminder ORDER BY rowid');
+      const rows = await database.queryRows<ReminderRow>(SELECT_REMINDERS);
       return rows.map(parseReminderRow);
     },
 
@@ -40,36 +75,41 @@ export function createReminderRepository(database: Database): ReminderRepository
     delete: (id) =>
       database.runTransaction(async (connection) => {
         await connection.runAsync('DELETE FROM Snooze WHERE reminderId = ?', [id]);
+        const [row] = await connection.getAllAsync<ReminderRow>(
+          'SELECT * FROM Reminder WHERE id = ?',
+          [id],
+        );
         await connection.runAsync('DELETE FROM Reminder WHERE id = ?', [id]);
+        return row ? parseReminderRow(row) : null;
       }),
 
-    listSnoozes: () => database.queryRows('SELECT * FROM Snooze'),
+    // The order is that of the rowids, and a newer row may have taken the deleted one's.
+    restore: (reminder, index) =>
+      database.runTransaction(async (connection) => {
+        const rows = await connection.getAllAsync<ReminderRow>(SELECT_REMINDERS, []);
+        const restoredRows = [...rows.slice(0, index), reminder, ...rows.slice(index)];
+        await replaceRows(connection, 'Reminder', restoredRows);
+      }),
+
+    async readSyncRecords(now) {
+      const row = await database.queryRow<SyncRecordsRow>(SELECT_SYNC_RECORDS, [now.toISOString()]);
+      return {
+        snoozes: JSON.parse(row.snoozes),
+        answeredFirings: JSON.parse(row.answeredFirings),
+        latestEntryAt: row.latestEntryAt,
+        notificationIds: JSON.parse(row.notificationIds),
+      };
+    },
+
+    updateNotificationIds: (notificationIds) =>
+      runStatement(
+        'UPDATE Reminder SET notificationIds = value FROM json_each(?) WHERE Reminder.id = key',
+        [JSON.stringify(notificationIds)],
+      ),
 
     moveSnooze: (id, fireAt) =>
-      database.runExclusive((connection) => updateRow(connection, 'Snooze', id, { fireAt })),
+      runStatement('UPDATE Snooze SET fireAt = ? WHERE id = ?', [fireAt, id]),
 
-    deleteSnooze: (id) =>
-      database.runExclusive(async (connection) => {
-        await connection.runAsync('DELETE FROM Snooze WHERE id = ?', [id]);
-      }),
-
-    recordPress: (pressId, effect) =>
-      database.runExclusive(async (connection) => {
-        // Checked before the transaction, so a repeat succeeds even while writes are failing.
-        const matches = await connection.getAllAsync('SELECT id FROM HandledPress WHERE id = ?', [
-          pressId,
-        ]);
-        if (matches.length > 0) return false;
-
-        await runInTransaction(connection, async () => {
-          await insertRow(connection, 'HandledPress', {
-            id: pressId,
-            dayKey: toDayKey(new Date()),
-          });
-          if ('entry' in effect) await insertRow(connection, 'WaterEntry', effect.entry);
-          else await insertRow(connection, 'Snooze', effect.snooze);
-        });
-        return true;
-      }),
+    deleteSnooze: (id) => runStatement('DELETE FROM Snooze WHERE id = ?', [id]),
   };
 }

@@ -1,6 +1,8 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import type { NotificationResponse } from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NotificationAction } from '@/services/reminderScheduler';
-import { readNotificationData } from './notificationData';
+import { readReminderId } from './notificationData';
 
 export const SNOOZE_ACTION_ID = 'snooze';
 const LOG_ACTION_PREFIX = 'log_';
@@ -14,16 +16,17 @@ export function parseAction({
   actionIdentifier,
   notification: { request, date },
 }: NotificationResponse): NotificationAction {
-  // `date` is the delivery time, which distinguishes the firings of a weekly notification.
-  const pressId = `${request.identifier}|${date}|${actionIdentifier}`;
+  const press = {
+    // `date` is the delivery time, which distinguishes the firings of a repeating notification.
+    pressId: `${request.identifier}|${date}|${actionIdentifier}`,
+    notificationId: request.identifier,
+    reminderId: readReminderId(request.content),
+    deliveredAtMs: Platform.OS === 'ios' ? date * millisecondsInSecond : date,
+  };
 
   if (actionIdentifier.startsWith(LOG_ACTION_PREFIX)) {
     const amountMl = Number(actionIdentifier.slice(LOG_ACTION_PREFIX.length));
-    return { pressId, kind: 'log', amountMl };
+    return { ...press, kind: 'log', amountMl };
   }
-  const { reminderId } = readNotificationData(request.content);
-  if (actionIdentifier === SNOOZE_ACTION_ID && reminderId !== undefined) {
-    return { pressId, kind: 'snooze', reminderId };
-  }
-  return { pressId, kind: 'open' };
+  return { ...press, kind: actionIdentifier === SNOOZE_ACTION_ID ? 'snooze' : 'open' };
 }

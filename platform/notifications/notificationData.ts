@@ -1,18 +1,25 @@
 import type { NotificationContent } from 'expo-notifications';
 import type { NotificationRequest } from '@/services/reminderScheduler';
 
-/** The fields that the system stores with a notification. */
-type NotificationData = Pick<NotificationRequest, 'fingerprint' | 'reminderId'>;
+/** What the system stores with a notification. Version 1.0 stored no `requestJson`. */
+type NotificationData = { reminderId: string; requestJson: string };
 
-export function createNotificationData({
-  fingerprint,
-  reminderId,
-}: NotificationRequest): NotificationData {
-  return { fingerprint, reminderId };
+export function createNotificationData(request: NotificationRequest): NotificationData {
+  // As text, because iOS returns the keys of an object in any order.
+  return { reminderId: request.reminderId, requestJson: JSON.stringify(request) };
+}
+
+export function readReminderId(content: NotificationContent): string | null {
+  return readData(content).reminderId ?? null;
+}
+
+export function readRequest(content: NotificationContent): NotificationRequest | null {
+  const { requestJson } = readData(content);
+  return requestJson === undefined ? null : JSON.parse(requestJson);
 }
 
 /** Android's background task receives `dataString`, unparsed JSON, instead of `data`. */
-export function readNotificationData(
+function readData(
   content: NotificationContent & { dataString?: string },
 ): Partial<NotificationData> {
   return content.data ?? JSON.parse(content.dataString ?? '{}');

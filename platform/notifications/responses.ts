@@ -1,11 +1,9 @@
 import {
   addNotificationResponseReceivedListener,
   clearLastNotificationResponse,
-  dismissNotificationAsync,
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
 import { createTaskQueue } from '@/utils/taskQueue';
 import type { NotificationActionHandler } from '@/services/reminderScheduler';
 import { parseAction } from './actions';
@@ -17,12 +15,7 @@ export function subscribeToResponses(handler: NotificationActionHandler): void {
   const queue = createTaskQueue();
 
   function handleResponse(response: NotificationResponse): Promise<void> {
-    const action = parseAction(response);
-    // Android leaves a notification showing after a button press. A failed dismissal is harmless.
-    if (Platform.OS === 'android' && action.kind !== 'open') {
-      dismissNotificationAsync(response.notification.request.identifier).catch(() => undefined);
-    }
-    return queue.enqueue(() => handler(action));
+    return queue.enqueue(() => handler(parseAction(response)));
   }
 
   defineBackgroundTask(handleResponse);

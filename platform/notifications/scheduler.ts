@@ -1,6 +1,8 @@
 import {
   cancelScheduledNotificationAsync,
+  dismissNotificationAsync,
   getAllScheduledNotificationsAsync,
+  getPresentedNotificationsAsync,
   type NotificationBehavior,
   scheduleNotificationAsync,
   setNotificationHandler,
@@ -9,7 +11,7 @@ import type { ReminderScheduler } from '@/services/reminderScheduler';
 import { registerBackgroundTask } from './backgroundTask';
 import { getCategoryId, registerCategory } from './categories';
 import { createChannel } from './channel';
-import { createNotificationData, readNotificationData } from './notificationData';
+import { createNotificationData, readReminderId, readRequest } from './notificationData';
 import { createPermissionManager } from './permission';
 import { subscribeToResponses } from './responses';
 import { createSetupRunner } from './setupRunner';
@@ -40,14 +42,14 @@ export function createNotificationScheduler(): ReminderScheduler {
     },
 
     async schedule(request) {
-      const { id, title, body, logButton, weekly, fireAtMs } = request;
+      const { id, title, body, logButton, trigger } = request;
       const categoryIdentifier = getCategoryId(logButton);
       await ensureChannel();
       await runSetupStep('backgroundTask', registerBackgroundTask);
       await runSetupStep(categoryIdentifier, () => registerCategory(logButton));
 
       // `fireAtMs` can pass while a plan is being applied. iOS would reject the request.
-      if (!weekly && fireAtMs <= Date.now()) return id;
+      if (trigger.type === 'date' && trigger.fireAtMs <= Date.now()) return id;
 
       return scheduleNotificationAsync({
         identifier: id,
@@ -58,7 +60,7 @@ export function createNotificationScheduler(): ReminderScheduler {
           categoryIdentifier,
           data: createNotificationData(request),
         },
-        trigger: createTrigger(request),
+        trigger: createTrigger(trigger),
       });
     },
 
@@ -70,8 +72,17 @@ export function createNotificationScheduler(): ReminderScheduler {
       const requests = await getAllScheduledNotificationsAsync();
       return requests.map(({ identifier, content }) => ({
         id: identifier,
-        fingerprint: readNotificationData(content).fingerprint ?? '',
+        request: readRequest(content),
       }));
+    },
+
+    async dismissDelivered() {
+      const notifications = await getPresentedNotificationsAsync();
+      await Promise.all(
+        notifications
+          .filter(({ request }) => readReminderId(request.content) !== null)
+          .map(({ request }) => dismissNotificationAsync(request.identifier)),
+      );
     },
 
     onAction: subscribeToResponses,

@@ -98,13 +98,20 @@ export interface Snooze {
   fireAt: Timestamp;
 }
 
+/** A firing that is skipped for as long as the entry logged from its advance alert exists. */
+export interface AnsweredFiring {
+  entryId: string;
+  reminderId: string;
+  fireAt: Timestamp;
+}
+
 export type NotificationKind = 'reminder' | 'advance' | 'snooze';
 
-export interface WeeklyTime {
-  weekday: Weekday;
-  hour: number;
-  minute: number;
-}
+/** The repeating types follow the local clock. */
+export type NotificationTrigger =
+  | { type: 'date'; fireAtMs: number }
+  | { type: 'daily'; minuteOfDay: number }
+  | { type: 'weekly'; weekday: Weekday; minuteOfDay: number };
 
 export interface Settings {
   quietEnabled: boolean;

@@ -26,6 +26,16 @@ export function hasWeekday(mask: number, weekday: number): boolean {
   return (mask & (1 << weekday)) !== 0;
 }
 
+export function countWeekdays(mask: number): number {
+  let count = 0;
+  for (let bits = mask; bits > 0; bits >>= 1) count += bits & 1;
+  return count;
+}
+
+export function removeWeekday(mask: number, weekday: Weekday): number {
+  return mask & ~(1 << weekday);
+}
+
 export function toggleWeekday(mask: number, weekday: Weekday): number {
   return mask ^ (1 << weekday);
 }

@@ -1,4 +1,7 @@
-import type { NotificationKind, PermissionStatus, WeeklyTime } from '@/domain/model';
+import type { NotificationKind, NotificationTrigger, PermissionStatus } from '@/domain/model';
+
+/** A call into the notification system that takes longer counts as failed. */
+export const SCHEDULER_TIMEOUT_MS = 10_000;
 
 export interface NotificationText {
   title: string;
@@ -8,24 +11,30 @@ export interface NotificationText {
 export interface NotificationRequest extends NotificationText {
   /** Scheduling an id that is already pending replaces that notification. */
   id: string;
-  /** Changes whenever anything that the user would see changes. `listPending` returns it. */
-  fingerprint: string;
   reminderId: string;
   kind: NotificationKind;
-  /** The next firing, in epoch milliseconds. */
-  fireAtMs: number;
-  /** Repeats at this local time every week. `null` fires once, at `fireAtMs`. */
-  weekly: WeeklyTime | null;
+  trigger: NotificationTrigger;
   /** The "Log …" button. Every notification also has a "Snooze" button. */
   logButton: { title: string; amountMl: number };
 }
 
-export type PendingNotification = Pick<NotificationRequest, 'id' | 'fingerprint'>;
+export interface PendingNotification {
+  id: string;
+  /** `null` if an earlier version of the app scheduled it. */
+  request: NotificationRequest | null;
+}
 
-/** The system may report one press several times, always with the same `pressId`. */
-export type NotificationAction = { pressId: string } & (
-  { kind: 'log'; amountMl: number } | { kind: 'snooze'; reminderId: string } | { kind: 'open' }
-);
+interface NotificationPress {
+  /** The system may report one press several times, always with the same `pressId`. */
+  pressId: string;
+  notificationId: string;
+  /** `null` for a notification from `showNotification`. */
+  reminderId: string | null;
+  deliveredAtMs: number;
+}
+
+export type NotificationAction = NotificationPress &
+  ({ kind: 'log'; amountMl: number } | { kind: 'snooze' } | { kind: 'open' });
 
 /** Never rejects. A background task must stay alive until the promise resolves. */
 export type NotificationActionHandler = (action: NotificationAction) => Promise<void>;
@@ -38,6 +47,8 @@ export interface ReminderScheduler {
   schedule(request: NotificationRequest): Promise<string>;
   cancel(ids: readonly string[]): Promise<void>;
   listPending(): Promise<PendingNotification[]>;
+  /** Removes the reminders that are showing. Notifications from `showNotification` stay. */
+  dismissDelivered(): Promise<void>;
   /** Registers the one handler. It also receives the press that launched the app. */
   onAction(handler: NotificationActionHandler): void;
   /** Shows a notification immediately, without buttons. */

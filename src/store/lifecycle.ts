@@ -1,20 +1,25 @@
 import { getNextMinute } from '@/domain/days';
 import { loadStoredData } from './loading';
+import { dismissDeliveredReminders, watchDismissalTriggers } from './reminders/dismissal';
 import { handleNotificationAction } from './reminders/notificationActions';
-import { syncReminders, watchReminderInputs } from './reminders/sync';
+import { syncReminders } from './reminders/sync';
+import { scheduleDueSync, watchPlanInputs } from './reminders/syncTriggers';
 import type { Runtime } from './runtime';
 import { hasDayChanged, refreshToday } from './today';
 
 /** Loads the stored data and keeps it current for the lifetime of the JavaScript runtime. */
 export function startRuntime(runtime: Runtime): Promise<void> {
   const { device, scheduler } = runtime;
-  watchReminderInputs(runtime);
+  watchPlanInputs(runtime);
+  watchDismissalTriggers(runtime);
   const initialLoad = loadStoredData(runtime);
 
   scheduler.onAction(async (action) => {
     const pressedAt = new Date();
+    const dismissal = dismissDeliveredReminders(runtime);
     await initialLoad;
     await handleNotificationAction(runtime, action, pressedAt);
+    await dismissal;
   });
   device.onResume(() => void handleResume(runtime));
   scheduleClockCheck(runtime);
@@ -22,8 +27,10 @@ export function startRuntime(runtime: Runtime): Promise<void> {
 }
 
 async function handleResume(runtime: Runtime): Promise<void> {
+  void dismissDeliveredReminders(runtime);
+  runtime.store.setState({ locale: runtime.device.getLocale() });
   // Android keeps an alarm inexact until it is scheduled again after the user allows exact ones.
-  runtime.store.setState({ locale: runtime.device.getLocale(), shouldRescheduleAll: true });
+  runtime.reminderSync.shouldRescheduleAll = true;
   await syncWithClock(runtime);
   await syncReminders(runtime);
 }
@@ -46,6 +53,7 @@ function scheduleClockCheck(runtime: Runtime): void {
   const delayMs = getNextMinute(new Date()).getTime() - Date.now();
   setTimeout(() => {
     void syncWithClock(runtime);
+    scheduleDueSync(runtime);
     scheduleClockCheck(runtime);
   }, delayMs);
 }

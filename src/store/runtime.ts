@@ -1,15 +1,16 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/services/services';
 import { createTaskQueue, type TaskQueue } from '@/utils/taskQueue';
+import { createSyncControl, type SyncControl } from './reminders/state';
 import { type AppState, createInitialState } from './state';
 import type { RecentChange } from './undo';
 
 /** The first parameter of every action. It has no React dependency, so actions run headless too. */
 export interface Runtime extends Services {
   store: StoreApi<AppState>;
-  /** Runs changes to the preferences in turn, so that each applies to the result of the last. */
+  /** Runs changes to preferences and reminders in turn, so each applies to the result of the last. */
   preferencesQueue: TaskQueue;
-  reminderSyncQueue: TaskQueue;
+  reminderSync: SyncControl;
   /** The changes that Undo can revert, oldest first. */
   undoStack: RecentChange[];
 }
@@ -20,7 +21,7 @@ export function createRuntime(services: Services): Runtime {
     ...services,
     store: createStore(() => initialState),
     preferencesQueue: createTaskQueue(),
-    reminderSyncQueue: createTaskQueue(),
+    reminderSync: createSyncControl(),
     undoStack: [],
   };
 }

@@ -18,7 +18,6 @@ const applyPendingChanges = memoizeLast(
     changes.reduce((result, change) => applyEntryChange(result, change, today), entries),
 );
 const sumTodayEntries = memoizeLast(sumEntries);
-const sumStoredEntries = memoizeLast(sumEntries);
 const addTodayUsage = memoizeLast(addAmountUsage);
 
 /** For code that runs only after onboarding. */
@@ -68,13 +67,4 @@ export function selectCurrentStreak(state: AppState): number {
 
 export function selectQuickAmountsMl(state: AppState): number[] {
   return state.quickAmounts.map(({ amountMl }) => amountMl);
-}
-
-export function selectIsPausedToday(state: AppState): boolean {
-  return state.settings.pauseWhenGoalMet && selectIsStoredTotalMet(state);
-}
-
-/** Uses stored entries only, so a reminder sync starts after a drink's write and not during its tap. */
-export function selectIsStoredTotalMet(state: AppState): boolean {
-  return isGoalMet(sumStoredEntries(state.storedTodayEntries), selectTodayGoal(state));
 }

@@ -114,7 +114,7 @@ test('9. Quiet hours', async ({ app }) => {
   await app.openTab('Reminders');
   await app.pressButton('Add reminder');
   await app.selectOption('Interval');
-  await app.getField('Every (minutes)').fill('60');
+  await app.selectOption('1 h');
   await app.getField('From').fill('06:00');
   await app.getField('Until').fill('23:00');
   await app.pressButton('Save');

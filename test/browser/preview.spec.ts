@@ -1,4 +1,4 @@
-import { buildFixedReminder } from '../support/records';
+import { buildFixedReminder, buildHourlyReminder } from '../support/records';
 import { expect, test } from './support/fixtures';
 
 test.describe('the notification banner', () => {
@@ -15,12 +15,29 @@ test.describe('the notification banner', () => {
     await expect(app.notification).toBeHidden();
   });
 
+  test('is dismissed by a quick add', async ({ app, page }) => {
+    const listDelivered = () => page.evaluate(() => brimfulDev.delivered());
+    expect(await listDelivered()).toHaveLength(1);
+
+    await app.pressButton('Add 250 ml');
+
+    await expect.poll(listDelivered).toEqual([]);
+  });
+
   test('snoozes for the length that the reminder sets', async ({ app }) => {
     await app.pressButton('Snooze');
 
     await expect(app.toasts).toContainText('Snoozed until 15:45 today');
     await expect(app.notification).toBeHidden();
   });
+});
+
+test('the handles list an hourly reminder as daily notifications', async ({ app, page }) => {
+  await app.launch({ reminders: [buildHourlyReminder()] });
+
+  await expect
+    .poll(() => page.evaluate(() => brimfulDev.pending()))
+    .toMatchObject(Array(15).fill({ daily: true, weekly: false }));
 });
 
 test('the control panel shows only at /?panel', async ({ app, page }) => {

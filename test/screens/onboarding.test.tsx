@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { describeOnPlatform } from '../platform/platforms';
 import { launchApp, openLink, renderApp } from './support/app';
 import { chooseOption, pressAndroidBack, pressButton, typeText } from './support/interactions';
-import { listToastMessages, queryButton, queryHeading } from './support/queries';
+import { getOption, listToastMessages, queryButton, queryHeading } from './support/queries';
 
 async function launchAtIdentityStep() {
   const app = await launchApp({ isOnboarded: false, permission: 'undetermined' });
@@ -49,6 +49,31 @@ test.each([
   const { scheduler } = await launchAtNotificationStep();
   await pressButton(buttonName);
   expect(await scheduler.getPermission()).toBe(expectedPermission);
+});
+
+describe('the reminder templates', () => {
+  test('start with none chosen', async () => {
+    const app = await launchAtNotificationStep();
+    expect(getOption('I’ll set my own')).toBeChecked();
+    await pressButton('Allow notifications');
+    expect((await app.readContents()).reminders).toEqual([]);
+  });
+
+  test('schedule the chosen one', async () => {
+    await launchAtNotificationStep();
+    await chooseOption('Through the day');
+    await pressButton('Allow notifications');
+    expect(queryButton('Next at 17:00')).toBeOnTheScreen();
+  });
+
+  test('store the chosen one after Back and Skip', async () => {
+    const app = await launchAtNotificationStep();
+    await chooseOption('At my desk');
+    for (const name of ['Back', 'Continue', 'Skip']) await pressButton(name);
+    expect((await app.readContents()).reminders).toMatchObject([
+      { label: 'At my desk', intervalMin: 60, weekdays: 62, enabled: true },
+    ]);
+  });
 });
 
 test('Back keeps what was typed', async () => {

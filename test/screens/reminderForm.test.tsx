@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { describeOnPlatform } from '../platform/platforms';
-import { buildFixedReminder, buildIntervalReminder } from '../support/records';
+import { buildFixedReminder, buildIntervalReminder, buildReminderList } from '../support/records';
 import { launchApp, listPendingNotifications } from './support/app';
 import {
   chooseOption,
@@ -19,19 +19,13 @@ import {
   listToastMessages,
   queryHeading,
 } from './support/queries';
+import { openNewReminder, openStoredReminder } from './support/reminders';
 
 const MONDAY_MASK = 2;
 
-async function openNewReminder(options) {
-  const app = await launchApp({ path: '/reminders', ...options });
-  await pressButton('Add reminder');
-  return app;
-}
-
-async function openStoredReminder(reminder) {
-  const app = await launchApp({ path: '/reminders', reminders: [reminder] });
-  await pressButton(new RegExp(`^${reminder.label}`));
-  return app;
+async function typeInterval(text) {
+  await chooseOption('Other');
+  await typeText('Every (minutes)', text);
 }
 
 describe('saving', () => {
@@ -51,12 +45,12 @@ describe('saving', () => {
   test('an interval reminder appears in the list', async () => {
     await openNewReminder();
     await chooseOption('Interval');
-    await typeText('Every (minutes)', '90');
+    await typeInterval('90');
     await pickTime('From', '08:00');
     await pickTime('Until', '14:00');
     await pressButton('Save');
     expect(listNamesByTestId('reminder-row')).toEqual([
-      'Drink water, Every 1 h 30 min · 08:00–14:00\nEvery day',
+      'Drink water, Every 1 h 30 min, 08:00–14:00',
     ]);
   });
 
@@ -65,7 +59,7 @@ describe('saving', () => {
     await pickTime('Time', '11:15');
     await pressButton('Save');
     expect(listPendingNotifications(app)).toMatchObject([
-      { weekly: { weekday: 1, hour: 11, minute: 15 } },
+      { trigger: { weekday: 1, minuteOfDay: 11 * 60 + 15 } },
     ]);
   });
 
@@ -103,7 +97,7 @@ test('a template prefills the form', async () => {
   await pressButton(/^At my desk/);
   expect(getOption('Interval')).toBeChecked();
   expect(screen.getByLabelText('Label')).toHaveDisplayValue('At my desk');
-  expect(screen.getByLabelText('Every (minutes)')).toHaveDisplayValue('60');
+  expect(getOption('1 h')).toBeChecked();
   expect(listAccessibleNames(screen.getAllByRole('checkbox', { checked: false }))).toEqual([
     'Saturday',
     'Sunday',
@@ -117,12 +111,20 @@ test('Delete removes the reminder and its notifications', async () => {
   expect(listPendingNotifications(app)).toEqual([]);
 });
 
+test('Undo brings a deleted reminder back', async () => {
+  await openStoredReminder(buildFixedReminder());
+  await pressButton('Delete');
+  expect(listToastMessages()).toEqual(['Deleted “First glass”']);
+  await pressButton('Undo');
+  expect(listNamesByTestId('reminder-row')).toEqual(['First glass, Every day at 10:00']);
+});
+
 describe('validation', () => {
   beforeEach(() => openStoredReminder(buildIntervalReminder({ weekdays: MONDAY_MASK })));
 
   test.each([
     ['Use 40 characters or fewer', () => typeText('Label', 'a'.repeat(41))],
-    ['Enter 15–240 minutes', () => typeText('Every (minutes)', '14')],
+    ['Enter 15–240 minutes', () => typeInterval('14')],
     ['Choose different start and end times', () => pickTime('Until', '09:00')],
     ['Choose at least one day', () => pressControl('checkbox', 'Monday')],
   ])('blocks Save with "%s"', async (expectedMessage, enterInvalidValue) => {
@@ -132,29 +134,15 @@ describe('validation', () => {
   });
 
   test('ignores the fields of the other type', async () => {
-    await typeText('Every (minutes)', '14');
+    await typeInterval('14');
     await chooseOption('Fixed time');
     await pressButton('Save');
-    expect(listNamesByTestId('reminder-row')).toEqual(['At my desk, 09:00 · Mon']);
+    expect(listNamesByTestId('reminder-row')).toEqual(['At my desk, Mon at 09:00']);
   });
 });
 
-test('the list of times follows the fields and marks silenced times', async () => {
-  await openStoredReminder(buildIntervalReminder());
-  await typeText('Every (minutes)', '240');
-  await pickTime('From', '06:00');
-  expect(listAccessibleNames(screen.getAllByRole('listitem'))).toEqual([
-    '06:00, silenced',
-    '10:00',
-    '14:00',
-  ]);
-});
-
 test('a 51st reminder is refused before the form opens', async () => {
-  const reminders = Array.from({ length: 50 }, (_, index) =>
-    buildFixedReminder({ id: `reminder-${index}`, enabled: false }),
-  );
-  await openNewReminder({ reminders });
+  await openNewReminder({ reminders: buildReminderList(50) });
   expect(listToastMessages()).toEqual([
     'You can have up to 50 reminders. Delete one to add another.',
   ]);

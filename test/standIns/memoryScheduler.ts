@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PermissionStatus } from '@/domain/model';
-import { findNextWeeklyFiring } from '@/domain/reminders/occurrences';
+import { getNextTriggerDate } from '@/domain/reminders/notifications';
 import type {
   NotificationAction,
   NotificationActionHandler,
@@ -11,8 +11,13 @@ import type {
 
 const SYSTEM_PENDING_LIMIT = 64;
 
+interface PendingRequest extends NotificationRequest {
+  /** The next firing. */
+  fireAtMs: number;
+}
+
 export interface Delivery {
-  request: NotificationRequest;
+  request: PendingRequest;
   /** Distinguishes two deliveries of one request. */
   deliveryNumber: number;
   isVisible: boolean;
@@ -22,7 +27,7 @@ export interface Delivery {
 export interface SystemState {
   permission: PermissionStatus;
   /** Soonest first. */
-  pending: NotificationRequest[];
+  pending: PendingRequest[];
   /** The latest delivery of each request, by request id. */
   deliveries: Record<string, Delivery>;
   immediateNotifications: NotificationText[];
@@ -37,6 +42,8 @@ export interface MemoryScheduler extends ReminderScheduler {
   /** Presses a delivered notification. Calling it again replays the same press. */
   respond(id: string, kind: NotificationAction['kind']): Promise<void>;
   dismiss(id: string): void;
+  /** The ids of the reminders that are showing. */
+  listDeliveredIds(): string[];
 }
 
 export const INITIAL_SYSTEM_STATE: SystemState = {
@@ -55,8 +62,9 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
   }
 
   function putPendingRequest(request: NotificationRequest): void {
+    const fireAtMs = getNextTriggerDate(request.trigger, new Date()).getTime();
     system.setState(({ pending }) => ({
-      pending: [...pending.filter(({ id }) => id !== request.id), request]
+      pending: [...pending.filter(({ id }) => id !== request.id), { ...request, fireAtMs }]
         .sort((first, second) => first.fireAtMs - second.fireAtMs)
         .slice(0, SYSTEM_PENDING_LIMIT),
     }));
@@ -79,14 +87,8 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
     const request = pending.find((candidate) => candidate.id === id);
     if (!request) throw new Error(`No pending notification: id=${id}`);
 
-    if (request.weekly) {
-      putPendingRequest({
-        ...request,
-        fireAtMs: findNextWeeklyFiring(request.weekly, new Date()).getTime(),
-      });
-    } else {
-      removePendingRequests([id]);
-    }
+    if (request.trigger.type === 'date') removePendingRequests([id]);
+    else putPendingRequest(request);
     putDelivery({
       request,
       deliveryNumber: (deliveries[id]?.deliveryNumber ?? 0) + 1,
@@ -98,10 +100,17 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
     putDelivery({ ...getDelivery(id), isVisible: false });
   }
 
+  function listDeliveredIds(): string[] {
+    return Object.values(system.getState().deliveries)
+      .filter(({ isVisible }) => isVisible)
+      .map(({ request }) => request.id);
+  }
+
   return {
     system,
     deliver,
     dismiss,
+    listDeliveredIds,
 
     deliverDue() {
       const dueRequests = system
@@ -112,12 +121,15 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
 
     async respond(id, kind) {
       const { request, deliveryNumber } = getDelivery(id);
-      const { reminderId, logButton } = request;
+      const { reminderId, logButton, fireAtMs } = request;
       dismiss(id);
       await actionHandler?.({
         pressId: `${id}|${deliveryNumber}|${kind}`,
         kind,
+        notificationId: id,
         reminderId,
+        // A notification that `deliver` shows early acts as if it had come at its time.
+        deliveredAtMs: fireAtMs,
         amountMl: logButton.amountMl,
       });
     },
@@ -138,7 +150,10 @@ export function createMemoryScheduler(initialState: Partial<SystemState> = {}): 
 
     cancel: async (ids) => removePendingRequests(ids),
 
-    listPending: async () => system.getState().pending,
+    listPending: async () =>
+      system.getState().pending.map(({ fireAtMs, ...request }) => ({ id: request.id, request })),
+
+    dismissDelivered: async () => listDeliveredIds().forEach(dismiss),
 
     onAction(handler) {
       actionHandler = handler;

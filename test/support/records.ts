@@ -43,6 +43,21 @@ export function buildIntervalReminder(overrides = {}) {
   });
 }
 
+/** From 07:00 to 21:00, which is too many firings for weekly notifications. */
+export function buildHourlyReminder(overrides = {}) {
+  return buildIntervalReminder({
+    intervalMin: 60,
+    windowStart: '07:00',
+    windowEnd: '21:00',
+    ...overrides,
+  });
+}
+
+/** Copies of `reminder` with distinct ids. */
+export function buildReminderList(length, reminder = buildFixedReminder()) {
+  return Array.from({ length }, (_, index) => ({ ...reminder, id: `reminder-${index}` }));
+}
+
 /** The database contents of a user who has finished onboarding with the defaults. */
 export function buildContents({
   unit = 'ml',

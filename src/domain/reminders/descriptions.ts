@@ -1,6 +1,7 @@
-import { formatClockTime, formatDay } from '../dateFormat';
+import { formatClockTime, formatDate } from '../dateFormat';
 import { shiftDay, toClockTime, toDayKey } from '../days';
-import type { DayKey, DeviceLocale, Reminder, Schedule, Weekday } from '../model';
+import type { ClockTime, DayKey, DeviceLocale, Reminder, Schedule, Weekday } from '../model';
+import { formatCount } from '../text';
 import {
   EVERY_DAY_MASK,
   hasWeekday,
@@ -10,7 +11,7 @@ import {
   WORKDAYS_MASK,
 } from '../weekdays';
 import { isQuietMinute, type QuietHours } from './quietHours';
-import { listFiringMinutes } from './schedule';
+import { ADVANCE_MINUTES, listFiringMinutes } from './schedule';
 
 export const DEFAULT_REMINDER_LABEL = 'Drink water';
 
@@ -39,31 +40,45 @@ export function formatDuration(totalMinutes: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** "07:30 · Every day", or "Every 2 h · 09:00–17:00" with the days on a second line. */
+export interface ScheduleDescription {
+  /** "Every day at 07:30", "Every 2 h" or "Weekdays, hourly". */
+  frequency: string;
+  /** "09:00–17:00", or `null` for a fixed time. */
+  window: string | null;
+}
+
 export function describeSchedule(
   schedule: Schedule & Pick<Reminder, 'weekdays'>,
   locale: DeviceLocale,
-): string {
+): ScheduleDescription {
+  // The no-break space keeps "PM" on the same line as its time.
+  const formatTime = (time: ClockTime): string =>
+    formatClockTime(time, locale).replace(' ', '\u00a0');
   const days = describeWeekdays(schedule.weekdays, locale.weekStart);
-  if (schedule.kind === 'fixed') return `${formatClockTime(schedule.timeOfDay, locale)} · ${days}`;
+  if (schedule.kind === 'fixed') {
+    return { frequency: `${days} at ${formatTime(schedule.timeOfDay)}`, window: null };
+  }
 
-  const start = formatClockTime(schedule.windowStart, locale);
-  const end = formatClockTime(schedule.windowEnd, locale);
-  // No-break spaces keep "PM" on the same line as its time.
-  const window = `${start}–${end}`.replaceAll(' ', '\u00a0');
-  return `Every ${formatDuration(schedule.intervalMin)} · ${window}\n${days}`;
+  const { intervalMin, weekdays, windowStart, windowEnd } = schedule;
+  const step = intervalMin === 60 ? 'Hourly' : `Every ${formatDuration(intervalMin)}`;
+  return {
+    frequency: weekdays === EVERY_DAY_MASK ? step : `${days}, ${step.toLowerCase()}`,
+    window: `${formatTime(windowStart)}–${formatTime(windowEnd)}`,
+  };
 }
 
-/** "today", "tomorrow" or "on Friday 22 Jan". */
-export function describeUpcomingDay(date: Date, today: DayKey): string {
+/** "today", "tomorrow" or "on Sat 23 Jan". */
+export function describeUpcomingDay(date: Date, today: DayKey, locale: DeviceLocale): string {
   const dayKey = toDayKey(date);
   if (dayKey === today) return 'today';
-  return dayKey === shiftDay(today, 1) ? 'tomorrow' : `on ${formatDay(dayKey, 'EEEE d MMM')}`;
+  if (dayKey === shiftDay(today, 1)) return 'tomorrow';
+  return `on ${formatDate(dayKey, 'medium', today, locale)}`;
 }
 
 /** "17:00 today". */
 export function describeUpcomingTime(date: Date, today: DayKey, locale: DeviceLocale): string {
-  return `${formatClockTime(toClockTime(date), locale)} ${describeUpcomingDay(date, today)}`;
+  const time = formatClockTime(toClockTime(date), locale);
+  return `${time} ${describeUpcomingDay(date, today, locale)}`;
 }
 
 /** Returns `null` if quiet hours silence none of the schedule's times. */
@@ -77,4 +92,21 @@ export function describeSilencing(
   return silencedCount === minutes.length
     ? 'Silenced by quiet hours'
     : `${silencedCount} silenced by quiet hours`;
+}
+
+/** Returns `null` if every time that fires also has its advance alert. */
+export function describeAlertSilencing(
+  schedule: Schedule,
+  quietHours: QuietHours | null,
+): string | null {
+  const minutes = listFiringMinutes(schedule).filter(
+    (minute) => !isQuietMinute(minute, quietHours),
+  );
+  const silencedCount = minutes.filter((minute) =>
+    isQuietMinute(minute - ADVANCE_MINUTES, quietHours),
+  ).length;
+  if (silencedCount === minutes.length) return 'Alert silenced by quiet hours';
+  return silencedCount > 0
+    ? `${formatCount(silencedCount, 'alert')} silenced by quiet hours`
+    : null;
 }

@@ -1,6 +1,15 @@
 import { toMinuteOfDay, wrapMinuteOfDay } from '../days';
-import type { ClockTime, FixedSchedule, IntervalSchedule, Schedule, Validation } from '../model';
-import { normalizeNumberText, parseNumber } from '../numberInput';
+import { createId } from '../ids';
+import type {
+  ClockTime,
+  FixedSchedule,
+  IntervalSchedule,
+  Reminder,
+  ReminderValues,
+  Schedule,
+  Validation,
+} from '../model';
+import { MAX_NUMBER_LENGTH, normalizeNumberText, parseNumber } from '../numberInput';
 
 export const MAX_REMINDER_COUNT = 50;
 export const ADVANCE_MINUTES = 5;
@@ -9,6 +18,10 @@ export const DEFAULT_SNOOZE_MINUTES = 10;
 
 const MIN_INTERVAL_MINUTES = 15;
 const MAX_INTERVAL_MINUTES = 240;
+
+export function createReminder(values: ReminderValues, now: Date): Reminder {
+  return { ...values, id: createId(now), enabled: true };
+}
 
 export function createFixedSchedule(timeOfDay: ClockTime): FixedSchedule {
   return { kind: 'fixed', timeOfDay, intervalMin: null, windowStart: null, windowEnd: null };
@@ -37,6 +50,9 @@ export function listFiringMinutes(schedule: Schedule): number[] {
 
 export function validateInterval(text: string): Validation<number> {
   const range = `${MIN_INTERVAL_MINUTES}–${MAX_INTERVAL_MINUTES} minutes`;
+  if (text.length > MAX_NUMBER_LENGTH) {
+    return { isValid: false, message: `That’s too long. Enter ${range}` };
+  }
   const minutes = parseNumber(normalizeNumberText(text).replace(/min(ute)?s?$/i, ''), '.');
   if (minutes === null || minutes < MIN_INTERVAL_MINUTES || minutes > MAX_INTERVAL_MINUTES) {
     return { isValid: false, message: `Enter ${range}` };

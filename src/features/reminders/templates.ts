@@ -20,14 +20,27 @@ export const BLANK_REMINDER: ReminderValues = {
   snoozeMin: DEFAULT_SNOOZE_MINUTES,
 };
 
-/** Starting points that prefill the form. */
-export const REMINDER_TEMPLATES: readonly ReminderValues[] = [
-  { ...BLANK_REMINDER, ...createIntervalSchedule(120, '09:00', '21:00'), label: 'Through the day' },
+/** Starting points, offered during onboarding and while there are no reminders. */
+export const REMINDER_TEMPLATES: readonly { icon: IconName; values: ReminderValues }[] = [
   {
-    ...BLANK_REMINDER,
-    ...createIntervalSchedule(60, '09:00', '17:00'),
-    label: 'At my desk',
-    weekdays: WORKDAYS_MASK,
+    icon: SCHEDULE_ICONS.interval,
+    values: {
+      ...BLANK_REMINDER,
+      ...createIntervalSchedule(120, '09:00', '21:00'),
+      label: 'Through the day',
+    },
   },
-  { ...BLANK_REMINDER, ...createFixedSchedule('07:30'), label: 'First glass' },
+  {
+    icon: 'briefcase-outline',
+    values: {
+      ...BLANK_REMINDER,
+      ...createIntervalSchedule(60, '09:00', '17:00'),
+      label: 'At my desk',
+      weekdays: WORKDAYS_MASK,
+    },
+  },
+  {
+    icon: SCHEDULE_ICONS.fixed,
+    values: { ...BLANK_REMINDER, ...createFixedSchedule('07:30'), label: 'First glass' },
+  },
 ];

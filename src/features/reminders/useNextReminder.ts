@@ -1,17 +1,13 @@
-import type { Occurrence } from '@/domain/reminders/occurrences';
-import { findNextReminder } from '@/domain/reminders/plan';
 import { useAppState } from '@/store/hooks';
-import { useCurrentMinute } from '../clock/useCurrentMinute';
+import { type NextFiring, selectNextFiring } from '@/store/reminders/selectors';
 
-/** The next reminder or snooze that the system holds. `undefined` until the first sync ends. */
-export function useNextReminder(): Occurrence | null | undefined {
-  const now = useCurrentMinute();
-  const plan = useAppState((state) => state.scheduledPlan);
-  const failedReminderIds = useAppState((state) => state.failedReminderIds);
-  if (!plan && failedReminderIds.length === 0) return undefined;
+export interface NextReminder extends Omit<NextFiring, 'fireAtMs'> {
+  fireAt: Date;
+}
 
-  const deliverable = (plan?.occurrences ?? []).filter(
-    ({ reminder }) => !failedReminderIds.includes(reminder.id),
-  );
-  return findNextReminder(deliverable, now);
+/** The next reminder or snooze that the system holds. `undefined` until a sync has found out. */
+export function useNextReminder(): NextReminder | null | undefined {
+  // The selector returns no `Date`, so a sync or minute that changes nothing renders nothing.
+  const next = useAppState(selectNextFiring);
+  return next && { kind: next.kind, title: next.title, fireAt: new Date(next.fireAtMs) };
 }

@@ -1,29 +1,46 @@
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { ListCard } from '@/components/Card';
-import { ListRow } from '@/components/ListRow';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { formatClockTime } from '@/domain/dateFormat';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { useSubmitOnce } from '@/features/forms/useSubmitOnce';
+import { offerExactAlarms } from '@/features/reminders/offerExactAlarms';
+import { REMINDER_TEMPLATES } from '@/features/reminders/templates';
 import { useDisplayFormat, useRuntime } from '@/store/hooks';
 import { completeOnboarding } from '@/store/onboarding';
+import { SPACING } from '@/theme/metrics';
 import { AVATAR_COLORS } from '@/theme/palettes';
-import { useSubmitOnce } from '@/features/forms/useSubmitOnce';
 import { StepPage, type StepProps } from './StepPage';
+import { TemplateOptions } from './TemplateOptions';
 
 export function NotificationStep({ form, position }: StepProps): ReactNode {
   const runtime = useRuntime();
   const format = useDisplayFormat();
-  const submitOnce = useSubmitOnce();
+  const { value: templateIndex, onChange: selectTemplate } = useController({
+    control: form.control,
+    name: 'templateIndex',
+  }).field;
+  const firstReminder =
+    templateIndex === null ? undefined : REMINDER_TEMPLATES[templateIndex]?.values;
+  const submitOnce = useSubmitOnce(() => {
+    if (firstReminder) offerExactAlarms(runtime);
+  });
   const quietStart = formatClockTime(DEFAULT_SETTINGS.quietStart, format);
   const quietEnd = formatClockTime(DEFAULT_SETTINGS.quietEnd, format);
 
   function finishSetup(shouldRequestPermission: boolean): Promise<void> {
-    return form.handleSubmit(({ goal, ...answers }) =>
+    return form.handleSubmit(({ name, unit, presetUnit, goal }) =>
       submitOnce(() =>
         completeOnboarding(runtime, {
-          ...answers,
+          name,
+          unit,
+          presetUnit,
           goalMl: goal,
           avatarColor: AVATAR_COLORS.Blue,
+          firstReminder,
           shouldRequestPermission,
         }),
       ),
@@ -34,32 +51,26 @@ export function NotificationStep({ form, position }: StepProps): ReactNode {
     <StepPage
       position={position}
       title="Reminders"
-      sentence="Brimful uses notifications only for the reminders that you set."
+      sentence="When would you like a nudge? You can change this at any time."
       actions={
         <>
-          {/* On top, so that a double tap on Continue cannot land on it. */}
           <Button label="Skip" variant="plain" onPress={() => finishSetup(false)} />
           <Button label="Allow notifications" onPress={() => finishSetup(true)} />
         </>
       }
     >
-      <ListCard>
-        <ListRow
-          icon="alarm-outline"
-          title="At times you choose"
-          subtitle="Fixed times or regular intervals"
-        />
-        <ListRow
-          icon="water-outline"
-          title="Log from the reminder"
-          subtitle="Or snooze it for a few minutes"
-        />
-        <ListRow
-          icon="moon-outline"
-          title="Quiet at night"
-          subtitle={`From ${quietStart} to ${quietEnd}`}
-        />
-      </ListCard>
+      <TemplateOptions value={templateIndex} onChange={selectTemplate} />
+      <View style={styles.note}>
+        <Icon name="moon-outline" size={16} color="secondaryText" />
+        <Text variant="caption" color="secondaryText" style={styles.noteText}>
+          {`Quiet from ${quietStart} to ${quietEnd}`}
+        </Text>
+      </View>
     </StepPage>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  noteText: { flexShrink: 1 },
+});

@@ -14,9 +14,9 @@ interface GoalDraft extends AmountDraft {
 }
 
 export type OnboardingForm = UseFormReturn<
-  { name: string; unit: Unit; presetUnit: Unit; goal: GoalDraft },
+  { name: string; unit: Unit; presetUnit: Unit; goal: GoalDraft; templateIndex: number | null },
   unknown,
-  { name: string | null; unit: Unit; presetUnit: Unit; goal: number }
+  { name: string | null; unit: Unit; presetUnit: Unit; goal: number; templateIndex: number | null }
 >;
 
 export function useOnboardingForm(): OnboardingForm {
@@ -26,6 +26,7 @@ export function useOnboardingForm(): OnboardingForm {
     unit: z.enum(['ml', 'oz']),
     presetUnit: z.enum(['ml', 'oz']),
     goal: createFieldSchema((draft: GoalDraft) => validateGoalDraft(draft, locale)),
+    templateIndex: z.number().nullable(),
   });
   const goal = createAmountDraft(DEFAULT_GOAL.goalMl, { ...locale, unit: 'ml' });
   return useSchemaForm(schema, {
@@ -33,6 +34,7 @@ export function useOnboardingForm(): OnboardingForm {
     unit: 'ml',
     presetUnit: 'ml',
     goal: { ...goal, unit: 'ml' },
+    templateIndex: null,
   });
 }
 

@@ -8,12 +8,12 @@ import { FormActions } from '@/components/FormActions';
 import { FormRow } from '@/components/FormRow';
 import { FormPage } from '@/components/Page';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import type { ReminderValues } from '@/domain/model';
 import { DEFAULT_REMINDER_LABEL, formatDuration } from '@/domain/reminders/descriptions';
-import { ADVANCE_MINUTES, SNOOZE_MINUTES } from '@/domain/reminders/schedule';
+import { SNOOZE_MINUTES } from '@/domain/reminders/schedule';
+import { offerExactAlarms } from '@/features/reminders/offerExactAlarms';
 import { InlineToast } from '@/features/toast/InlineToast';
 import { useRuntime } from '@/store/hooks';
 import { addReminder, deleteReminder, updateReminder } from '@/store/reminders/edits';
@@ -21,6 +21,7 @@ import { CARD_PADDING, GRID_MAX_FONT_SCALE, SPACING } from '@/theme/metrics';
 import { DiscardGuard } from '@/features/forms/DiscardGuard';
 import { useSchemaForm } from '@/features/forms/useSchemaForm';
 import { useSubmitOnce } from '@/features/forms/useSubmitOnce';
+import { AdvanceAlertRow } from './AdvanceAlertRow';
 import { createReminderFields, REMINDER_SCHEMA } from './reminderSchema';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -29,6 +30,8 @@ const KIND_OPTIONS = [
   { value: 'interval', label: 'Interval' },
 ] as const;
 const SNOOZE_OPTIONS = SNOOZE_MINUTES.map((value) => ({ value, label: formatDuration(value) }));
+
+type Outcome = 'saved' | 'deleted';
 
 interface ReminderFormProps {
   /** The reminder to edit. Without one, the form adds a reminder. */
@@ -39,8 +42,8 @@ interface ReminderFormProps {
 export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): ReactNode {
   const runtime = useRuntime();
   const scrollRef = useRef<ScrollView>(null);
-  const [isFinished, setIsFinished] = useState(false);
-  const submitOnce = useSubmitOnce(() => setIsFinished(true));
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const submitOnce = useSubmitOnce();
 
   const { control, handleSubmit, formState } = useSchemaForm(
     REMINDER_SCHEMA,
@@ -48,25 +51,35 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
   );
   const kind = useController({ control, name: 'schedule.kind' }).field;
   const label = useController({ control, name: 'label' });
-  const advance = useController({ control, name: 'advance' }).field;
   const snoozeMin = useController({ control, name: 'snoozeMin' }).field;
 
   // An effect, so that the discard guard is off before the navigation starts.
   useEffect(() => {
-    if (isFinished) returnToList();
-  }, [isFinished]);
+    if (outcome !== null) returnToList();
+    if (outcome === 'saved') offerExactAlarms(runtime);
+  }, [outcome, runtime]);
+
+  function submitAction(action: () => Promise<boolean>, successOutcome: Outcome): Promise<void> {
+    return submitOnce(async () => {
+      const isSuccessful = await action();
+      if (isSuccessful) setOutcome(successOutcome);
+      return isSuccessful;
+    });
+  }
 
   const saveReminder = (): Promise<void> =>
     handleSubmit(
       (values) =>
-        submitOnce(() =>
-          reminderId ? updateReminder(runtime, reminderId, values) : addReminder(runtime, values),
+        submitAction(
+          () =>
+            reminderId ? updateReminder(runtime, reminderId, values) : addReminder(runtime, values),
+          'saved',
         ),
       // Every field that can be invalid is in the first card.
       () => scrollRef.current?.scrollTo({ y: 0 }),
     )();
   const removeReminder = reminderId
-    ? () => submitOnce(() => deleteReminder(runtime, reminderId))
+    ? () => submitAction(() => deleteReminder(runtime, reminderId), 'deleted')
     : undefined;
 
   return (
@@ -91,7 +104,7 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
         </>
       }
     >
-      <DiscardGuard hasChanges={formState.isDirty && !isFinished} />
+      <DiscardGuard hasChanges={formState.isDirty && outcome === null} />
       <SegmentedControl
         label="Type"
         options={KIND_OPTIONS}
@@ -109,13 +122,7 @@ export function ReminderForm({ reminderId, initialValues }: ReminderFormProps): 
         <ScheduleFields control={control} />
       </Card>
       <ListCard>
-        <SwitchRow
-          icon="notifications-outline"
-          title="Advance alert"
-          subtitle={`${ADVANCE_MINUTES} minutes before`}
-          value={advance.value}
-          onChange={advance.onChange}
-        />
+        <AdvanceAlertRow control={control} />
         <View style={styles.snooze}>
           <FormRow label="Snooze length">
             <SegmentedControl

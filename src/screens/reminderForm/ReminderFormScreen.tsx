@@ -13,7 +13,7 @@ export function ReminderFormScreen(): ReactNode {
 
   const initialValues =
     id === undefined
-      ? (REMINDER_TEMPLATES[Number(templateIndex)] ?? BLANK_REMINDER)
+      ? (REMINDER_TEMPLATES[Number(templateIndex)]?.values ?? BLANK_REMINDER)
       : reminders.find((reminder) => reminder.id === id);
   if (!initialValues) return <NotFoundScreen />;
   return <ReminderForm key={id} reminderId={id} initialValues={initialValues} />;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormRow } from '@/components/FormRow';
-import { TextField } from '@/components/TextField';
 import { ClockTimeField } from '@/features/forms/ClockTimeField';
 import { TimeRangeFields } from '@/features/reminders/TimeRangeFields';
 import { FiringTimes } from './FiringTimes';
+import { IntervalField } from './IntervalField';
 import { type ReminderControl, SCHEDULE_SCHEMA } from './reminderSchema';
 import { WeekdayToggles } from './WeekdayToggles';
 
@@ -29,13 +29,10 @@ export function ScheduleFields({ control }: { control: ReminderControl }): React
         </FormRow>
       ) : (
         <>
-          <TextField
-            label="Every (minutes)"
-            inputMode="numeric"
-            selectTextOnFocus
+          <IntervalField
             value={interval.field.value}
             error={interval.fieldState.error?.message}
-            onChangeText={interval.field.onChange}
+            onChange={interval.field.onChange}
           />
           <FormRow label="Between" error={window.fieldState.error?.message}>
             <TimeRangeFields

@@ -4,14 +4,22 @@ import { Platform } from 'react-native';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
+import { SKIP_AFTER_ENTRY_MINUTES } from '@/domain/reminders/skips';
 import { useAppState, useRuntime } from '@/store/hooks';
 import { updateSettings } from '@/store/preferences';
 
 export function DeliveryOptions(): ReactNode {
   const runtime = useRuntime();
-  const pauseWhenGoalMet = useAppState((state) => state.settings.pauseWhenGoalMet);
+  const { pauseWhenGoalMet, skipAfterEntry } = useAppState((state) => state.settings);
   return (
     <ListCard>
+      <SwitchRow
+        icon="water-outline"
+        title="Skip when I’ve just had a drink"
+        subtitle={`No interval reminders for ${SKIP_AFTER_ENTRY_MINUTES} minutes after it`}
+        value={skipAfterEntry}
+        onChange={(value) => updateSettings(runtime, { skipAfterEntry: value })}
+      />
       <SwitchRow
         icon="checkmark-done-outline"
         title="Rest once the goal is met"

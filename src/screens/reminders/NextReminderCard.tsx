@@ -5,21 +5,17 @@ import { Text } from '@/components/Text';
 import { formatClockTime } from '@/domain/dateFormat';
 import { toClockTime } from '@/domain/days';
 import { describeUpcomingDay } from '@/domain/reminders/descriptions';
-import { findNextReminder } from '@/domain/reminders/plan';
+import { useNextReminder } from '@/features/reminders/useNextReminder';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { SPACING } from '@/theme/metrics';
-import { useCurrentMinute } from '@/features/clock/useCurrentMinute';
 
 export function NextReminderCard(): ReactNode {
   const format = useDisplayFormat();
   const today = useAppState((state) => state.today);
-  const now = useCurrentMinute();
-  const plan = useAppState((state) => state.scheduledPlan);
-  const failedReminderIds = useAppState((state) => state.failedReminderIds);
-  const deliverable = (plan?.occurrences ?? []).filter(
-    ({ reminder }) => !failedReminderIds.includes(reminder.id),
-  );
-  const next = findNextReminder(deliverable, now);
+  const hasSyncFailed = useAppState((state) => state.hasSyncFailed);
+  const next = useNextReminder();
+  // After a failure, the system may hold notifications that the app could not list.
+  if (next === undefined || (next === null && hasSyncFailed)) return null;
 
   return (
     <Card testID="next-reminder" accessible style={styles.card}>
@@ -30,12 +26,12 @@ export function NextReminderCard(): ReactNode {
         {next ? formatClockTime(toClockTime(next.fireAt), format) : '—'}
         {next && (
           <Text variant="rowTitle" color="secondaryText" maxFontSizeMultiplier={1.2} isInline>
-            {` ${describeUpcomingDay(next.fireAt, today)}`}
+            {` ${describeUpcomingDay(next.fireAt, today, format)}`}
           </Text>
         )}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {next ? next.reminder.label : 'Nothing is coming up.'}
+        {next ? next.title : 'Nothing is coming up.'}
       </Text>
     </Card>
   );

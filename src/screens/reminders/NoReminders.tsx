@@ -5,9 +5,10 @@ import { ListCard } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { describeSchedule } from '@/domain/reminders/descriptions';
+import { getScheduleLabel, ScheduleText } from '@/features/reminders/ScheduleText';
+import { REMINDER_TEMPLATES } from '@/features/reminders/templates';
 import { useDisplayFormat } from '@/store/hooks';
 import { CARD_PADDING } from '@/theme/metrics';
-import { REMINDER_TEMPLATES, SCHEDULE_ICONS } from '@/features/reminders/templates';
 
 export function NoReminders(): ReactNode {
   const format = useDisplayFormat();
@@ -20,15 +21,20 @@ export function NoReminders(): ReactNode {
           hint="Start from one of these, or add your own."
         />
       </View>
-      {REMINDER_TEMPLATES.map((template, templateIndex) => (
-        <ListRow
-          key={template.label}
-          icon={SCHEDULE_ICONS[template.kind]}
-          title={template.label}
-          subtitle={describeSchedule(template, format)}
-          onPress={() => router.navigate({ pathname: '/reminder', params: { templateIndex } })}
-        />
-      ))}
+      {REMINDER_TEMPLATES.map(({ icon, values }, templateIndex) => {
+        const schedule = describeSchedule(values, format);
+        return (
+          <ListRow
+            key={values.label}
+            icon={icon}
+            title={values.label}
+            label={`${values.label}, ${getScheduleLabel(schedule)}`}
+            onPress={() => router.navigate({ pathname: '/reminder', params: { templateIndex } })}
+          >
+            <ScheduleText {...schedule} />
+          </ListRow>
+        );
+      })}
     </ListCard>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/Card';
@@ -12,14 +13,23 @@ import { TimeRangeFields } from '@/features/reminders/TimeRangeFields';
 export function QuietHoursCard(): ReactNode {
   const runtime = useRuntime();
   const { quietEnabled, quietStart, quietEnd } = useAppState((state) => state.settings);
-  const [error, setError] = useState<string | null>(null);
+  // Times that are invalid or still being written. The next change applies to them.
+  const [draft, setDraft] = useState<TimeRange | null>(null);
+  const isFocused = useIsFocused();
+  if (draft && !isFocused) setDraft(null);
+  const range = draft ?? { start: quietStart, end: quietEnd };
+  const validation = validateTimeRange(range);
 
-  function saveRange(range: TimeRange): void {
-    const result = validateTimeRange(range);
-    setError(result.isValid ? null : result.message);
-    if (result.isValid) {
-      void updateSettings(runtime, { quietStart: range.start, quietEnd: range.end });
-    }
+  async function saveRange(newRange: TimeRange): Promise<void> {
+    setDraft(newRange);
+    if (!validateTimeRange(newRange).isValid) return;
+    await updateSettings(runtime, { quietStart: newRange.start, quietEnd: newRange.end });
+    setDraft((current) => (current === newRange ? null : current));
+  }
+
+  function saveEnabled(isEnabled: boolean): void {
+    if (!validation.isValid) setDraft(null);
+    void updateSettings(runtime, { quietEnabled: isEnabled });
   }
 
   return (
@@ -30,15 +40,15 @@ export function QuietHoursCard(): ReactNode {
           title="Quiet hours"
           subtitle={quietEnabled ? 'No reminders in this period' : 'Off'}
           value={quietEnabled}
-          onChange={(value) => updateSettings(runtime, { quietEnabled: value })}
+          onChange={saveEnabled}
         />
         <View style={styles.fields}>
           <TimeRangeFields
             labels={{ start: 'Quiet from', end: 'Quiet until' }}
-            value={{ start: quietStart, end: quietEnd }}
+            value={range}
             onChange={saveRange}
           />
-          {error !== null && <ErrorText message={error} />}
+          {!validation.isValid && <ErrorText message={validation.message} />}
         </View>
       </View>
     </ListCard>

@@ -4,57 +4,83 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { Switch } from '@/components/Switch';
+import { Text } from '@/components/Text';
 import type { Reminder } from '@/domain/model';
-import { describeSchedule, describeSilencing } from '@/domain/reminders/descriptions';
-import { getQuietHours } from '@/domain/reminders/quietHours';
+import {
+  describeAlertSilencing,
+  describeSchedule,
+  describeSilencing,
+} from '@/domain/reminders/descriptions';
+import { getQuietHours, type QuietHours } from '@/domain/reminders/quietHours';
 import { ADVANCE_MINUTES } from '@/domain/reminders/schedule';
-import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { updateReminder } from '@/store/reminders/edits';
-import { selectIsPausedToday } from '@/store/selectors';
-import { SPACING } from '@/theme/metrics';
+import { isReminderPaused } from '@/domain/reminders/skips';
+import { getScheduleLabel, ScheduleText } from '@/features/reminders/ScheduleText';
 import { SCHEDULE_ICONS } from '@/features/reminders/templates';
+import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
+import { setReminderEnabled } from '@/store/reminders/edits';
+import { selectHasCancelFailed, selectIsPausedToday } from '@/store/reminders/selectors';
+import type { AppState } from '@/store/state';
+import { SPACING } from '@/theme/metrics';
 
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactNode {
   const runtime = useRuntime();
-  const format = useDisplayFormat();
+  const schedule = describeSchedule(reminder, useDisplayFormat());
   const quietHours = useAppState((state) => getQuietHours(state.settings));
-  const isPausedToday = useAppState(selectIsPausedToday);
-  const isUndelivered = useAppState(
-    ({ settings, failedReminderIds }) =>
-      reminder.enabled &&
-      (settings.permission !== 'granted' || failedReminderIds.includes(reminder.id)),
-  );
-  const isPaused = isPausedToday && reminder.enabled && reminder.kind === 'interval';
-  const details = [
-    describeSchedule(reminder, format),
-    reminder.advance ? `Alert ${ADVANCE_MINUTES} min before` : null,
-    reminder.enabled ? describeSilencing(reminder, quietHours) : null,
-    isPaused ? 'Resting until tomorrow' : null,
-  ].filter((detail) => detail !== null);
+  const details = listDetails(reminder, quietHours, useAppState(selectIsPausedToday));
+  const warning = useAppState((state) => selectWarning(state, reminder));
+  const label = [reminder.label, getScheduleLabel(schedule), ...details, warning]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <ListRow
       testID="reminder-row"
       icon={SCHEDULE_ICONS[reminder.kind]}
       title={reminder.label}
-      subtitle={details.join('\n')}
-      label={[reminder.label, ...details, ...(isUndelivered ? ['not delivered'] : [])].join(', ')}
+      label={label}
       onPress={() => router.navigate({ pathname: '/reminder', params: { id: reminder.id } })}
       trailing={
         <Switch
           label={reminder.label}
           value={reminder.enabled}
-          onChange={(enabled) => updateReminder(runtime, reminder.id, { enabled })}
+          onChange={(enabled) => setReminderEnabled(runtime, reminder.id, enabled)}
         />
       }
     >
-      {isUndelivered && (
+      <ScheduleText {...schedule} />
+      {details.length > 0 && (
+        <Text variant="caption" color="secondaryText">
+          {details.join('\n')}
+        </Text>
+      )}
+      {warning !== null && (
         <View style={styles.badge}>
-          <Badge text="not delivered" icon="alert-circle" tone="warning" />
+          <Badge text={warning} icon="alert-circle" tone="warning" />
         </View>
       )}
     </ListRow>
   );
+}
+
+function listDetails(
+  reminder: Reminder,
+  quietHours: QuietHours | null,
+  isPausedToday: boolean,
+): string[] {
+  const { advance, enabled } = reminder;
+  return [
+    advance &&
+      (describeAlertSilencing(reminder, quietHours) ?? `Alert ${ADVANCE_MINUTES} min before`),
+    enabled && describeSilencing(reminder, quietHours),
+    enabled && isReminderPaused(reminder, isPausedToday) && 'Resting until tomorrow',
+  ].filter((detail) => typeof detail === 'string');
+}
+
+function selectWarning(state: AppState, { id, enabled }: Reminder): string | null {
+  if (selectHasCancelFailed(state, id)) return 'may still ring';
+  const isScheduled =
+    state.settings.permission === 'granted' && !state.failedReminderIds.includes(id);
+  return enabled && !isScheduled ? 'not delivered' : null;
 }
 
 const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

@@ -14,6 +14,7 @@ import { NoReminders } from './NoReminders';
 import { PermissionBanner } from './PermissionBanner';
 import { QuietHoursCard } from './QuietHoursCard';
 import { ReminderRow } from './ReminderRow';
+import { SyncFailureBanner } from './SyncFailureBanner';
 
 export function RemindersScreen(): ReactNode {
   const runtime = useRuntime();
@@ -33,18 +34,19 @@ export function RemindersScreen(): ReactNode {
         }
       />
       {permission !== 'granted' && <PermissionBanner permission={permission} />}
+      <SyncFailureBanner />
       {reminders.length === 0 ? (
         <NoReminders />
       ) : (
         <>
           {permission === 'granted' && <NextReminderCard />}
+          <CapWarning />
           <GroupHeading title="Your reminders" />
           <ListCard>
             {reminders.map((reminder) => (
               <ReminderRow key={reminder.id} reminder={reminder} />
             ))}
           </ListCard>
-          <CapWarning />
         </>
       )}
       <QuietHoursCard />

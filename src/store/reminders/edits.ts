@@ -1,11 +1,15 @@
-import { createId } from '@/domain/ids';
 import type { Reminder, ReminderValues } from '@/domain/model';
-import { MAX_REMINDER_COUNT } from '@/domain/reminders/schedule';
+import { createReminder, MAX_REMINDER_COUNT } from '@/domain/reminders/schedule';
+import type { StoredReminder } from '@/services/reminderRepository';
 import { attemptTask } from '../attemptTask';
 import type { Runtime } from '../runtime';
-import { showMessage } from '../toasts';
+import { dismissToast, showMessage, showToast } from '../toasts';
+import { runUndoableChange } from '../undo';
+import { selectHasCancelFailed } from './selectors';
+import { syncReminders } from './sync';
 
 const SAVE_ERROR = 'Couldn’t save that reminder. Please try again.';
+const CANCEL_ERROR = 'Couldn’t stop that reminder.';
 
 /** Returns whether another reminder fits, and tells the user if it does not. */
 export function checkReminderCapacity(runtime: Runtime): boolean {
@@ -15,12 +19,15 @@ export function checkReminderCapacity(runtime: Runtime): boolean {
   return false;
 }
 
-export async function addReminder(runtime: Runtime, values: ReminderValues): Promise<boolean> {
-  if (!checkReminderCapacity(runtime)) return false;
-  return attemptTask(runtime, 'addReminder', SAVE_ERROR, async () => {
-    const reminder: Reminder = { ...values, id: createId(new Date()), enabled: true };
-    await runtime.repository.reminders.insert(reminder);
-    runtime.store.setState(({ reminders }) => ({ reminders: [...reminders, reminder] }));
+export function addReminder(runtime: Runtime, values: ReminderValues): Promise<boolean> {
+  const { preferencesQueue, repository, store } = runtime;
+  return preferencesQueue.enqueue(async () => {
+    if (!checkReminderCapacity(runtime)) return false;
+    return attemptTask(runtime, 'addReminder', SAVE_ERROR, async () => {
+      const reminder = createReminder(values, new Date());
+      await repository.reminders.insert(reminder);
+      store.setState(({ reminders }) => ({ reminders: [...reminders, reminder] }));
+    });
   });
 }
 
@@ -29,26 +36,71 @@ export function updateReminder(
   id: string,
   changes: ReminderValues | Pick<Reminder, 'enabled'>,
 ): Promise<boolean> {
-  return attemptTask(runtime, 'updateReminder', SAVE_ERROR, async () => {
-    await runtime.repository.reminders.update(id, changes);
-    runtime.store.setState(({ reminders }) => ({
-      reminders: reminders.map((reminder) =>
-        reminder.id === id ? { ...reminder, ...changes } : reminder,
-      ),
-    }));
+  const { preferencesQueue, repository, store } = runtime;
+  return attemptTask(runtime, 'updateReminder', SAVE_ERROR, () =>
+    preferencesQueue.enqueue(async () => {
+      await repository.reminders.update(id, changes);
+      store.setState(({ reminders }) => ({
+        reminders: reminders.map((reminder) =>
+          reminder.id === id ? { ...reminder, ...changes } : reminder,
+        ),
+      }));
+    }),
+  );
+}
+
+export async function setReminderEnabled(
+  runtime: Runtime,
+  id: string,
+  enabled: boolean,
+): Promise<void> {
+  if (!(await updateReminder(runtime, id, { enabled }))) return;
+  await runtime.reminderSync.queue.waitUntilIdle();
+  reportCancelFailure(runtime, id);
+}
+
+export async function deleteReminder(runtime: Runtime, id: string): Promise<boolean> {
+  const { preferencesQueue, repository, store } = runtime;
+  const label = store.getState().reminders.find((reminder) => reminder.id === id)?.label;
+  if (label === undefined) return true;
+
+  return runUndoableChange(runtime, {
+    operation: 'deleteReminder',
+    messages: {
+      saving: `Deleting “${label}”`,
+      saved: `Deleted “${label}”`,
+      error: 'Couldn’t delete that reminder. Please try again.',
+    },
+    apply: () =>
+      preferencesQueue.enqueue(async () => {
+        const { reminders } = store.getState();
+        const index = reminders.findIndex((reminder) => reminder.id === id);
+        const deletedRow = await repository.reminders.delete(id);
+        store.setState({ reminders: reminders.filter((reminder) => reminder.id !== id) });
+        return deletedRow && (() => restoreReminder(runtime, deletedRow, index));
+      }),
   });
 }
 
-export function deleteReminder(runtime: Runtime, id: string): Promise<boolean> {
-  return attemptTask(
-    runtime,
-    'deleteReminder',
-    'Couldn’t delete that reminder. Please try again.',
-    async () => {
-      await runtime.repository.reminders.delete(id);
-      runtime.store.setState(({ reminders }) => ({
-        reminders: reminders.filter((reminder) => reminder.id !== id),
-      }));
-    },
-  );
+function restoreReminder(runtime: Runtime, row: StoredReminder, index: number): Promise<void> {
+  const { preferencesQueue, repository, store } = runtime;
+  return preferencesQueue.enqueue(async () => {
+    const { reminders } = store.getState();
+    if (reminders.length >= MAX_REMINDER_COUNT) {
+      throw new Error(`Reminder count is at its limit: count=${reminders.length}`);
+    }
+    await repository.reminders.restore(row, index);
+    store.setState({ reminders: [...reminders.slice(0, index), row, ...reminders.slice(index)] });
+  });
+}
+
+function reportCancelFailure(runtime: Runtime, id: string): void {
+  if (!selectHasCancelFailed(runtime.store.getState(), id)) return;
+  async function retry(): Promise<void> {
+    dismissToast(runtime);
+    await syncReminders(runtime);
+    reportCancelFailure(runtime, id);
+  }
+  showToast(runtime, { kind: 'error', message: CANCEL_ERROR, retry });
+  runtime.device.announceMessage(CANCEL_ERROR);
 }

@@ -1,8 +1,11 @@
-import { type AmountFormat, formatAmount } from '@/domain/amounts';
+import { formatAmount } from '@/domain/amounts';
 import type { NotificationKind } from '@/domain/model';
+import { getGlassAmount } from '@/domain/preferredAmounts';
 import type { ReminderPlan } from '@/domain/reminders/plan';
 import { ADVANCE_MINUTES } from '@/domain/reminders/schedule';
 import type { NotificationRequest } from '@/services/reminderScheduler';
+import { selectDisplayFormat, selectUnit } from '../selectors';
+import type { AppState } from '../state';
 
 const BODIES: Record<NotificationKind, string> = {
   reminder: 'Time for a drink of water.',
@@ -11,20 +14,23 @@ const BODIES: Record<NotificationKind, string> = {
 };
 const FINAL_REMINDER_BODY = `${BODIES.reminder} Open Brimful to keep your reminders coming.`;
 
+export function selectLogAmount(state: AppState): number {
+  return state.quickAmounts[0]?.amountMl ?? getGlassAmount(selectUnit(state));
+}
+
 export function createNotificationRequests(
-  plan: ReminderPlan,
-  logAmountMl: number,
-  format: AmountFormat,
+  { notifications, cutoff }: ReminderPlan,
+  state: AppState,
 ): NotificationRequest[] {
-  const logButton = { title: `Log ${formatAmount(logAmountMl, format)}`, amountMl: logAmountMl };
-  return plan.occurrences.map(({ id, reminder, kind, fireAt, weekly }) => {
-    const content = {
-      title: reminder.label,
-      body: id === plan.finalReminder?.id ? FINAL_REMINDER_BODY : BODIES[kind],
-      logButton,
-    };
-    const fireAtMs = fireAt.getTime();
-    const fingerprint = JSON.stringify([content, weekly ?? fireAtMs]);
-    return { ...content, id, fingerprint, reminderId: reminder.id, kind, fireAtMs, weekly };
-  });
+  const amountMl = selectLogAmount(state);
+  const title = `Log ${formatAmount(amountMl, selectDisplayFormat(state))}`;
+  return notifications.map(({ id, reminder, kind, trigger }) => ({
+    id,
+    reminderId: reminder.id,
+    kind,
+    trigger,
+    title: reminder.label,
+    body: id === cutoff?.finalNotificationId ? FINAL_REMINDER_BODY : BODIES[kind],
+    logButton: { title, amountMl },
+  }));
 }

@@ -2,7 +2,12 @@ import { buildFixedReminder, buildIntervalReminder } from '../../support/records
 
 export const TOUR_REMINDERS = [
   buildFixedReminder({ label: 'W'.repeat(40), advance: true }),
-  buildIntervalReminder({ intervalMin: 60, windowStart: '06:00', windowEnd: '23:00' }),
+  buildIntervalReminder({
+    intervalMin: 45,
+    weekdays: 62,
+    windowStart: '06:00',
+    windowEnd: '23:00',
+  }),
 ];
 
 export async function tourReminders(app, visitView) {

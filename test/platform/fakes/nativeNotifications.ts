@@ -33,9 +33,6 @@ function createSchedulerModule(system) {
     async scheduleNotificationAsync(identifier, content, trigger) {
       const request = { identifier, content, trigger };
       const isDateTrigger = trigger?.type === 'date';
-      if (IS_ANDROID && trigger?.type === 'calendar') {
-        throw new Error('Android does not support trigger type=calendar');
-      }
       if (
         !IS_ANDROID &&
         isDateTrigger &&
@@ -46,7 +43,7 @@ function createSchedulerModule(system) {
 
       if (trigger === null || trigger.type === 'channel') system.receiveRequest(request);
       else if (isDateTrigger && trigger.timestamp < Date.now()) system.pending.delete(identifier);
-      else system.pending.set(identifier, request);
+      else system.armRequest(request);
       return identifier;
     },
     cancelScheduledNotificationAsync: async (identifier) => system.pending.delete(identifier),
@@ -65,7 +62,7 @@ export function createNativeModules(system) {
     ExpoNotificationChannelManager: {
       getNotificationChannelAsync: async (channelId) => system.channels.get(channelId) ?? null,
       async setNotificationChannelAsync(channelId, channel) {
-        system.recordSetupCall('channel');
+        await system.recordSetupCall('channel');
         if (system.androidApiLevel < 26 || system.channels.has(channelId)) return;
         system.channels.set(channelId, channel);
       },
@@ -73,12 +70,14 @@ export function createNativeModules(system) {
     ExpoNotificationCategoriesModule: {
       // iOS reads the whole set, suspends, then writes the whole set.
       async setNotificationCategoryAsync(categoryId, actions) {
-        system.recordSetupCall('category');
+        await system.recordSetupCall('category');
         const categories = IS_ANDROID ? system.categories : await new Map(system.categories);
         system.categories = categories.set(categoryId, actions);
       },
     },
     ExpoNotificationPresenter: {
+      getPresentedNotificationsAsync: async () =>
+        [...system.delivered.values()].map(({ notification }) => notification),
       dismissNotificationAsync: async (identifier) => system.dismissNotification(identifier),
     },
     ExpoNotificationsHandlerModule: {
@@ -96,7 +95,7 @@ export function createNativeModules(system) {
     },
     ExpoBackgroundNotificationTasksModule: {
       async registerTaskAsync(taskName) {
-        system.recordSetupCall('task');
+        await system.recordSetupCall('task');
         system.taskName = taskName;
       },
     },

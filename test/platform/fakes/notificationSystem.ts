@@ -1,6 +1,10 @@
+import { setNow, setTimeZone } from '../../support/clock';
 import { flushPromises, IS_ANDROID } from '../platforms';
 import { createNativeModules, serializeRequest, TASK_EVENT } from './nativeNotifications';
+import { getNextFiringMs } from './nativeTriggers';
 
+const ANDROID_IMPORTANCE_NONE = 2;
+const IOS_PENDING_LIMIT = 64;
 const BODY_ACTION = {
   identifier: 'expo.modules.notifications.actions.DEFAULT',
   options: { opensAppToForeground: true },
@@ -61,9 +65,57 @@ export class FakeNotificationSystem {
     this.isAndroidGranted = true;
   }
 
+  blockChannel() {
+    this.channels.get('reminders').importance = ANDROID_IMPORTANCE_NONE;
+  }
+
+  armRequest(request) {
+    const isNew = !this.pending.has(request.identifier);
+    if (!IS_ANDROID && isNew && this.pending.size >= IOS_PENDING_LIMIT) return;
+    this.pending.set(request.identifier, {
+      ...request,
+      fireAtMs: getNextFiringMs(request.trigger),
+    });
+  }
+
+  /** Both systems work out each trigger's next firing again when they start. */
+  reboot() {
+    this.closeApp();
+    this.rearmRequests();
+  }
+
+  /** An Android alarm is an instant, and expo-notifications does not listen for zone changes. */
+  changeTimeZone(timeZone) {
+    setTimeZone(timeZone);
+    if (!IS_ANDROID) this.rearmRequests();
+  }
+
+  rearmRequests() {
+    for (const request of this.pending.values()) this.armRequest(request);
+  }
+
+  /** Moves the clock to `timestamp` without running the app. Returns the requests that fired. */
+  advanceTo(timestamp) {
+    const endMs = new Date(timestamp).getTime();
+    const firedRequests = [];
+    for (;;) {
+      const [next] = [...this.pending.values()].sort(
+        (first, second) => first.fireAtMs - second.fireAtMs,
+      );
+      if (!next || next.fireAtMs > endMs) break;
+      // A delivery takes time. Android would otherwise set the alarm for the same instant again.
+      setNow(next.fireAtMs + 1);
+      firedRequests.push(next);
+      this.fireTrigger(next.identifier);
+    }
+    setNow(Math.max(endMs, Date.now()));
+    return firedRequests;
+  }
+
   fireTrigger(identifier) {
     const request = this.pending.get(identifier);
-    if (request.trigger.type !== 'weekly') this.pending.delete(identifier);
+    if (request.trigger.type === 'date') this.pending.delete(identifier);
+    else this.armRequest(request);
     this.receiveRequest(request);
   }
 

@@ -1,8 +1,6 @@
 import { FakeNotificationSystem } from '../fakes/notificationSystem';
 import { describeOnPlatform } from '../platforms';
 
-const IMPORTANCE_NONE = 2;
-
 let system;
 let scheduler;
 
@@ -67,7 +65,7 @@ describeOnPlatform('android', () => {
 
   test('a blocked channel is denied', async () => {
     await scheduler.requestPermission();
-    system.channels.get('reminders').importance = IMPORTANCE_NONE;
+    system.blockChannel();
     expect(await scheduler.getPermission()).toBe('denied');
   });
 

@@ -46,4 +46,5 @@ test('a failed permission request does not block onboarding', async () => {
   const answers = buildOnboardingAnswers({ shouldRequestPermission: true });
 
   expect(await completeOnboarding(app.runtime, answers)).toBe(true);
+  expect(app.logger.logError).toHaveBeenCalledWith('requestPermission', new Error('unavailable'));
 });

@@ -34,7 +34,8 @@ const ACTIONS = [
     name: 'onboarding',
     write: 'preferences.put',
     isOnboarded: false,
-    run: (app) => completeOnboarding(app.runtime, buildOnboardingAnswers()),
+    run: (app) =>
+      completeOnboarding(app.runtime, buildOnboardingAnswers({ firstReminder: REMINDER })),
   },
   { name: 'logging a drink', write: 'entries.insert', run: (app) => addEntry(app.runtime, 150) },
   {
@@ -99,6 +100,12 @@ const ACTIONS = [
     write: 'reminders.delete',
     prepare: (app) => app.scheduler.respond(app.deliverNext(), 'snooze'),
     run: (app) => deleteReminder(app.runtime, REMINDER.id),
+  },
+  {
+    name: 'undoing the delete of a reminder',
+    write: 'reminders.restore',
+    prepare: (app) => deleteReminder(app.runtime, REMINDER.id),
+    run: pressUndo,
   },
   {
     name: 'the Log button',

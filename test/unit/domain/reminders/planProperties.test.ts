@@ -1,11 +1,15 @@
+import { addDays } from 'date-fns/addDays';
 import * as fc from 'fast-check';
 import { formatMinuteOfDay } from '@/domain/days';
+import { getNextTriggerDate } from '@/domain/reminders/notifications';
 import { createSnooze } from '@/domain/reminders/snoozes';
 import { setTimeZone } from '../../../support/clock';
-import { buildFixedReminder, buildIntervalReminder } from '../../../support/records';
 import { CLOCK_CHANGES } from '../../clockChanges';
-import { buildPlan, buildQuietHours, formatOccurrence } from './planSupport';
-import { buildReferencePlan, isQuietInstant } from './referencePlan';
+import { createReminderListArbitrary } from './arbitraries';
+import { buildPlan, buildQuietHours } from './planSupport';
+import { formatDeliveries, isQuietInstant, listReferenceDeliveries } from './referencePlan';
+
+const HOUR_MS = 3_600_000;
 
 /** Half are five-minute steps from 23:00 to 04:00, where clocks change. */
 const clockTime = fc
@@ -16,29 +20,10 @@ const clockTime = fc
   .map(formatMinuteOfDay);
 const timeRange = fc.tuple(clockTime, clockTime).filter(([start, end]) => start !== end);
 
-const commonFields = {
-  weekdays: fc.oneof(fc.constant(127), fc.integer({ min: 1, max: 127 })),
-  advance: fc.boolean(),
-  enabled: fc.constantFrom(true, true, true, false),
-  snoozeMin: fc.constantFrom(5, 10, 15, 30),
-};
-const fixedReminder = fc.record({ ...commonFields, timeOfDay: clockTime }).map(buildFixedReminder);
-const intervalReminder = fc
-  .record({
-    ...commonFields,
-    intervalMin: fc.oneof(fc.constantFrom(25, 55, 60), fc.integer({ min: 15, max: 240 })),
-    windowStart: clockTime,
-    windowEnd: clockTime,
-  })
-  .filter(({ windowStart, windowEnd }) => windowStart !== windowEnd)
-  .map(buildIntervalReminder);
-
 const scenario = fc.record({
   clockChange: fc.constantFrom(...CLOCK_CHANGES),
   minutesBeforeChange: fc.oneof(fc.integer({ min: -120, max: 1440 }), fc.nat(8 * 1440)),
-  reminders: fc
-    .array(fc.oneof(fixedReminder, intervalReminder), { minLength: 1, maxLength: 4 })
-    .map((reminders) => reminders.map((reminder, index) => ({ ...reminder, id: `r${index}` }))),
+  reminders: createReminderListArbitrary(clockTime),
   quietHours: fc.option(
     timeRange.map(([start, end]) => buildQuietHours(start, end)),
     { freq: 3 },
@@ -46,7 +31,18 @@ const scenario = fc.record({
   snoozeCount: fc.nat(3),
 });
 
-function assertForAllInputs(checkInput) {
+/** What the plan's triggers deliver in the seven days after `now`. */
+function listDeliveries({ notifications }, now) {
+  return notifications.flatMap(({ reminder, kind, trigger }) => {
+    let fireAt = now;
+    return Array.from({ length: trigger.type === 'daily' ? 7 : 1 }, () => {
+      fireAt = getNextTriggerDate(trigger, fireAt);
+      return { instant: fireAt.getTime(), reminderId: reminder.id, kind };
+    });
+  });
+}
+
+function assertForAllPlans(checkPlan) {
   // The plan takes the time as a parameter, and the fake Date class is several times slower.
   jest.useRealTimers();
   fc.assert(
@@ -56,51 +52,61 @@ function assertForAllInputs(checkInput) {
       const snoozes = Array.from({ length: snoozeCount }, () =>
         createSnooze(input.reminders[0], input.quietHours, now),
       );
-      checkInput({ ...input, snoozes, now });
+      const plan = buildPlan({ ...input, snoozes, now });
+      const deliveries = listDeliveries(plan, now);
+      checkPlan({
+        ...input,
+        now,
+        plan,
+        deliveries,
+        clockChangeMs: Date.parse(clockChange.instant),
+      });
     }),
     { numRuns: 200 },
   );
 }
 
-test('no occurrence is inside quiet hours', () => {
-  assertForAllInputs((input) => {
-    const isQuiet = ({ fireAt }) => isQuietInstant(fireAt.getTime(), input.quietHours);
-
-    expect(buildPlan(input).occurrences.filter(isQuiet)).toEqual([]);
+test('nothing is delivered inside quiet hours', () => {
+  assertForAllPlans(({ deliveries, quietHours }) => {
+    expect(deliveries.filter(({ instant }) => isQuietInstant(instant, quietHours))).toEqual([]);
   });
 });
 
-test('no occurrence is in the past', () => {
-  assertForAllInputs((input) => {
-    expect(buildPlan(input).occurrences.filter(({ fireAt }) => fireAt <= input.now)).toEqual([]);
+test('a plan has at most 64 notifications, and all 64 if it is cut', () => {
+  assertForAllPlans(({ plan }) => {
+    expect(plan.notifications.length).toBeLessThanOrEqual(64);
+    expect(plan.notifications.length).toBeGreaterThanOrEqual(plan.cutoff ? 64 : 0);
   });
 });
 
-test('a plan has at most 64 occurrences', () => {
-  assertForAllInputs((input) => {
-    expect(buildPlan(input).occurrences.length).toBeLessThanOrEqual(64);
+test('no two notifications share an id', () => {
+  assertForAllPlans(({ plan }) => {
+    const ids = plan.notifications.map(({ id }) => id);
+
+    expect(ids).toEqual([...new Set(ids)]);
   });
 });
 
-test.each([
-  ['an id', ({ id }) => id],
-  ['a reminder and an instant', ({ reminder, fireAt }) => `${reminder.id} ${fireAt.toISOString()}`],
-])('no two occurrences share %s', (_, getKey) => {
-  assertForAllInputs((input) => {
-    const keys = buildPlan(input).occurrences.map(getKey);
+test('no reminder fires twice at an instant', () => {
+  assertForAllPlans(({ deliveries }) => {
+    const keys = deliveries.map(({ reminderId, instant }) => `${reminderId} ${instant}`);
 
     expect(keys).toEqual([...new Set(keys)]);
   });
 });
 
-test('a plan has the soonest occurrences of the reference implementation', () => {
-  assertForAllInputs((input) => {
-    const plan = buildPlan({ ...input, snoozes: [] });
+test('the deliveries equal the reference for seven days, or up to the cutoff', () => {
+  assertForAllPlans(({ plan, deliveries, now, clockChangeMs, ...input }) => {
+    const endMs = Math.min(plan.cutoff?.completeUntil ?? Infinity, addDays(now, 7) - HOUR_MS);
+    // Two firings that a clock change merges have two alerts, of which either may be dropped.
+    const isCompared = ({ instant, kind }) =>
+      instant <= endMs &&
+      (kind === 'reminder' || (kind === 'advance' && Math.abs(instant - clockChangeMs) > HOUR_MS));
 
-    const expected = buildReferencePlan(input);
-    expect(plan.occurrences.map(formatOccurrence)).toEqual(
-      expected.occurrences.map(formatOccurrence),
+    const expected = listReferenceDeliveries(input, now.getTime(), endMs);
+
+    expect(formatDeliveries(deliveries.filter(isCompared))).toEqual(
+      formatDeliveries(expected.filter(isCompared)),
     );
-    expect(plan.isCapped).toBe(expected.isCapped);
   });
 });

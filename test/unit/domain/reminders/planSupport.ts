@@ -1,4 +1,5 @@
 import { toTimestamp } from '@/domain/days';
+import { getNextTriggerDate } from '@/domain/reminders/notifications';
 import { buildReminderPlan } from '@/domain/reminders/plan';
 import { getQuietHours } from '@/domain/reminders/quietHours';
 
@@ -7,12 +8,34 @@ export function buildQuietHours(quietStart, quietEnd) {
 }
 
 export function buildPlan(input) {
-  const defaults = { snoozes: [], quietHours: null, isPausedToday: false, now: new Date() };
-  return buildReminderPlan({ ...defaults, ...input });
+  return buildReminderPlan({
+    snoozes: [],
+    quietHours: null,
+    isPausedToday: false,
+    latestEntryAt: null,
+    answeredFirings: [],
+    now: new Date(),
+    ...input,
+  });
 }
 
-/** The line format of cases/reminders.json. */
-export function formatOccurrence({ fireAt, reminder, kind, weekly }) {
-  const time = toTimestamp(fireAt).replace(':00.000', '');
-  return `${time} ${reminder.id} ${kind} ${weekly ? 'weekly' : 'once'}`;
+/** Each notification's next firing, soonest first, in the line format of cases/reminders.json. */
+export function formatPlan({ notifications }, now = new Date()) {
+  return notifications
+    .map((notification) => ({
+      ...notification,
+      fireAt: getNextTriggerDate(notification.trigger, now),
+    }))
+    .sort((first, second) => first.fireAt - second.fireAt)
+    .map(({ fireAt, reminder, kind, trigger }) => {
+      const time = toTimestamp(fireAt).replace(/(:00)?\.000/, '');
+      return `${time} ${reminder.id} ${kind} ${trigger.type}`;
+    });
+}
+
+/** The lines of `formatPlan` on `dayKey`, shortened to "17:00 reminder". */
+export function formatPlanDay(plan, dayKey = '2027-01-21') {
+  return formatPlan(plan)
+    .filter((line) => line.startsWith(dayKey))
+    .map((line) => `${line.slice(11, 16)} ${line.split(' ')[2]}`);
 }

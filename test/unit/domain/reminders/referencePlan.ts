@@ -15,7 +15,7 @@ function toInstant(clock) {
   return candidates.find((instant) => toClock(instant) === clock) ?? candidates[0];
 }
 
-function isQuietClock(clock, quietHours) {
+function isInQuietHours(clock, quietHours) {
   if (!quietHours) return false;
   const { startMinute, endMinute } = quietHours;
   const minute = (clock % DAY_MS) / MINUTE_MS;
@@ -25,76 +25,63 @@ function isQuietClock(clock, quietHours) {
 }
 
 export function isQuietInstant(instant, quietHours) {
-  return isQuietClock(toClock(instant), quietHours);
+  return isInQuietHours(toClock(instant), quietHours);
 }
 
-/** The selected days among `dayCount` days that start yesterday. */
-function listMidnights(weekdays, nowMs, dayCount) {
-  const yesterday = (Math.floor(toClock(nowMs) / DAY_MS) - 1) * DAY_MS;
-  return Array.from({ length: dayCount }, (_, index) => yesterday + index * DAY_MS).filter(
-    (midnight) => weekdays & (2 ** new Date(midnight).getUTCDay()),
-  );
+/** Whether the time is quiet as it was set, or where a clock change moves it. */
+function isQuietClock(clock, quietHours) {
+  return isInQuietHours(clock, quietHours) || isQuietInstant(toInstant(clock), quietHours);
 }
 
-function listFixedFirings(reminder, quietHours, nowMs) {
-  function findNextInstant(clock) {
-    const instant = toInstant(clock);
-    if (instant <= nowMs) return findNextInstant(clock + 7 * DAY_MS);
-    return isQuietClock(clock, quietHours) ? null : instant;
+function listTimesMs({ kind, timeOfDay, windowStart, windowEnd, intervalMin }) {
+  if (kind === 'fixed') return [parseTimeMs(timeOfDay)];
+  const timesMs = [];
+  const endMs = parseTimeMs(windowEnd) + (windowEnd < windowStart ? DAY_MS : 0);
+  for (let timeMs = parseTimeMs(windowStart); timeMs <= endMs; timeMs += intervalMin * MINUTE_MS) {
+    timesMs.push(timeMs);
   }
-  return listMidnights(reminder.weekdays, nowMs, 7)
-    .map((midnight) => midnight + parseTimeMs(reminder.timeOfDay))
-    .map((clock) => ({
-      mainMs: findNextInstant(clock),
-      advanceMs: findNextInstant(clock - ADVANCE_MS),
-    }));
+  return timesMs;
 }
 
-function listIntervalFirings(reminder, nowMs) {
-  const startMs = parseTimeMs(reminder.windowStart);
-  const crossesMidnight = reminder.windowEnd < reminder.windowStart;
-  const endMs = parseTimeMs(reminder.windowEnd) + (crossesMidnight ? DAY_MS : 0);
-  const instants = new Set();
-  for (const midnight of listMidnights(reminder.weekdays, nowMs, 9)) {
-    for (let timeMs = startMs; timeMs <= endMs; timeMs += reminder.intervalMin * MINUTE_MS) {
-      instants.add(toInstant(midnight + timeMs));
+function listClocks(reminder, startMs, endMs) {
+  const clocks = [];
+  const firstMidnight = (Math.floor(toClock(startMs) / DAY_MS) - 1) * DAY_MS;
+  for (let midnight = firstMidnight; midnight <= toClock(endMs) + DAY_MS; midnight += DAY_MS) {
+    if (reminder.weekdays & (2 ** new Date(midnight).getUTCDay())) {
+      clocks.push(...listTimesMs(reminder).map((timeMs) => midnight + timeMs));
     }
   }
-  const lastMs = toInstant(toClock(nowMs) + 7 * DAY_MS);
-  return [...instants]
-    .filter((mainMs) => mainMs <= lastMs)
-    .map((mainMs) => ({
-      mainMs,
-      advanceMs: instants.has(mainMs - ADVANCE_MS) ? null : mainMs - ADVANCE_MS,
-    }));
+  return clocks;
 }
 
-function listOccurrences(reminder, quietHours, nowMs) {
-  const isAllowed = (instant) =>
-    instant !== null && instant > nowMs && !isQuietInstant(instant, quietHours);
-  const weekly = reminder.kind === 'fixed';
-  const firings = weekly
-    ? listFixedFirings(reminder, quietHours, nowMs)
-    : listIntervalFirings(reminder, nowMs);
+function listReminderDeliveries(reminder, quietHours, startMs, endMs) {
+  const kindsByInstant = new Map();
+  for (const clock of listClocks(reminder, startMs, endMs)) {
+    const instant = toInstant(clock);
+    if (isQuietClock(clock, quietHours)) continue;
+    kindsByInstant.set(instant, 'reminder');
 
-  return firings.flatMap(({ mainMs, advanceMs }) => {
-    if (!isAllowed(mainMs)) return [];
-    const main = { reminder, weekly, kind: 'reminder', instant: mainMs };
-    if (!reminder.advance || !isAllowed(advanceMs)) return [main];
-    return [main, { reminder, weekly, kind: 'advance', instant: advanceMs, main }];
-  });
+    const alertInstant = toInstant(clock - ADVANCE_MS);
+    const hasAlert =
+      reminder.advance && alertInstant < instant && !isQuietClock(clock - ADVANCE_MS, quietHours);
+    if (hasAlert && !kindsByInstant.has(alertInstant)) kindsByInstant.set(alertInstant, 'advance');
+  }
+  return [...kindsByInstant].map(([instant, kind]) => ({ instant, reminderId: reminder.id, kind }));
 }
 
-export function buildReferencePlan({ reminders, quietHours, now }) {
-  const allOccurrences = reminders
+/** Everything that should be delivered after `startMs`, up to and including `endMs`. */
+export function listReferenceDeliveries({ reminders, quietHours }, startMs, endMs) {
+  return reminders
     .filter(({ enabled }) => enabled)
-    .flatMap((reminder) => listOccurrences(reminder, quietHours, now.getTime()))
-    .sort((first, second) => first.instant - second.instant);
-  const soonest = allOccurrences.slice(0, 64);
-  return {
-    isCapped: allOccurrences.length > 64,
-    occurrences: soonest
-      .filter(({ main }) => !main || soonest.includes(main))
-      .map((occurrence) => ({ ...occurrence, fireAt: new Date(occurrence.instant) })),
-  };
+    .flatMap((reminder) => listReminderDeliveries(reminder, quietHours, startMs, endMs))
+    .filter(({ instant }) => instant > startMs && instant <= endMs);
+}
+
+/** Sorted text, which compares faster than objects and gives a shorter diff. */
+export function formatDeliveries(deliveries) {
+  return deliveries
+    .map(
+      ({ instant, reminderId, kind }) => `${new Date(instant).toISOString()} ${reminderId} ${kind}`,
+    )
+    .sort();
 }

@@ -17,6 +17,11 @@ test.each(['', '14', '241', '-30', '1e2', '2 h', '1:30', '6²'])(
   },
 );
 
+test('an interval of more than 24 characters is refused as too long', () => {
+  expect(validateInterval('60'.padStart(24)).value).toBe(60);
+  expect(validateInterval('60'.padStart(25)).message).toBe('That’s too long. Enter 15–240 minutes');
+});
+
 test('a fractional interval is refused as not whole', () => {
   expect(validateInterval('22.5').message).toBe('Use a whole number, 15–240 minutes');
 });

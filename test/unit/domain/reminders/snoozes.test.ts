@@ -1,7 +1,11 @@
 import { createSnooze } from '@/domain/reminders/snoozes';
 import { setNow } from '../../../support/clock';
-import { buildFixedReminder, buildIntervalReminder } from '../../../support/records';
-import { buildPlan, buildQuietHours } from './planSupport';
+import {
+  buildFixedReminder,
+  buildIntervalReminder,
+  buildReminderList,
+} from '../../../support/records';
+import { buildPlan, buildQuietHours, formatPlanDay } from './planSupport';
 
 test.each([
   ['2027-01-21T21:49:30+01:00', '07:00', '2027-01-21T21:59:30.000+01:00'],
@@ -16,33 +20,60 @@ test.each([
 });
 
 test.each([
-  ['another snooze', buildFixedReminder(), 2, 'snooze'],
-  ['an interval firing', buildIntervalReminder({ windowStart: '07:00' }), 1, 'snooze'],
-  ['a weekly firing', buildFixedReminder({ timeOfDay: '07:00' }), 1, 'reminder'],
+  ['another snooze', buildFixedReminder(), 2, '07:00 snooze'],
+  ['an interval firing', buildIntervalReminder({ windowStart: '07:00' }), 1, '07:00 reminder'],
+  ['a fixed firing', buildFixedReminder({ timeOfDay: '07:00' }), 1, '07:00 reminder'],
 ])(
   'a snooze deferred onto %s of its reminder gives one notification',
-  (_, reminder, snoozeCount, expectedKind) => {
+  (_, reminder, snoozeCount, expected) => {
     setNow('2027-01-21T21:55+01:00');
     const quietHours = buildQuietHours('22:00', '07:00');
     const snoozes = Array.from({ length: snoozeCount }, () =>
       createSnooze(reminder, quietHours, new Date()),
     );
 
-    const { occurrences } = buildPlan({ reminders: [reminder], snoozes, quietHours });
+    const plan = buildPlan({ reminders: [reminder], snoozes, quietHours });
 
-    const quietEndMs = Date.parse('2027-01-22T07:00+01:00');
-    const atQuietEnd = occurrences.filter(({ fireAt }) => fireAt.getTime() === quietEndMs);
-    expect(atQuietEnd.map(({ kind }) => kind)).toEqual([expectedKind]);
+    expect(formatPlanDay(plan, '2027-01-22').filter((line) => line.startsWith('07:00'))).toEqual([
+      expected,
+    ]);
   },
 );
 
-test('a snooze is kept within the cap when 64 sooner occurrences exist', () => {
-  const reminders = Array.from({ length: 40 }, (_, index) =>
-    buildIntervalReminder({ id: `r${index}`, intervalMin: 15, snoozeMin: 30 }),
+test.each([
+  ['09:54:00', 1],
+  ['09:54:01', 0],
+  ['09:55:59', 0],
+  ['09:56:00', 1],
+])('a 5 minute snooze at %s of a 10:00 reminder adds %i notifications', (time, expectedCount) => {
+  setNow(`2027-01-21T${time}+01:00`);
+  const reminder = buildFixedReminder({ snoozeMin: 5 });
+
+  const plan = buildPlan({
+    reminders: [reminder],
+    snoozes: [createSnooze(reminder, null, new Date())],
+  });
+
+  expect(plan.notifications).toHaveLength(7 + expectedCount);
+});
+
+test('a snooze still fires in the same minute as another reminder', () => {
+  const reminders = [buildFixedReminder(), buildFixedReminder({ id: 'other', timeOfDay: '15:20' })];
+
+  const plan = buildPlan({ reminders, snoozes: [createSnooze(reminders[0], null, new Date())] });
+
+  expect(formatPlanDay(plan)).toEqual(['15:20 snooze', '15:20 reminder']);
+});
+
+test('a snooze is kept when the firing that would replace it is cut', () => {
+  setNow('2027-01-21T15:15+01:00');
+  const reminders = buildReminderList(
+    50,
+    buildIntervalReminder({ intervalMin: 15, snoozeMin: 30 }),
   );
-  const snooze = createSnooze(reminders[0], null, new Date());
+  const snooze = createSnooze(reminders[49], null, new Date());
 
-  const { occurrences } = buildPlan({ reminders, snoozes: [snooze] });
+  const { notifications } = buildPlan({ reminders, snoozes: [snooze] });
 
-  expect(occurrences.slice(63).map(({ id }) => id)).toEqual([snooze.id]);
+  expect(notifications.map(({ id }) => id)).toContain(snooze.id);
 });

@@ -47,7 +47,7 @@ function putGoal(model, goalMl) {
 }
 
 function pressLogButton({ app, model, canRun }, notificationId) {
-  if (!model.isLoggedByNotificationId.get(notificationId) && canRun('INSERT', 'COMMIT')) {
+  if (!model.isLoggedByNotificationId.get(notificationId) && canRun(...REPLACE_KEYWORDS)) {
     model.isLoggedByNotificationId.set(notificationId, true);
     const { request } = app.scheduler.system.getState().deliveries[notificationId];
     putEntry(model, request.logButton.amountMl, getTimestamp());

@@ -1,8 +1,12 @@
 import { addReminder, deleteReminder, updateReminder } from '@/store/reminders/edits';
 import { syncReminders } from '@/store/reminders/sync';
 import { isWriteStatement } from '../../../standIns/faultyConnection';
-import { flushPromises } from '../../../support/clock';
-import { buildFixedReminder, buildIntervalReminder } from '../../../support/records';
+import { flushPromises, setNow } from '../../../support/clock';
+import {
+  buildFixedReminder,
+  buildIntervalReminder,
+  buildReminderList,
+} from '../../../support/records';
 import { launchApp } from '../launchApp';
 
 const REMINDER = buildFixedReminder();
@@ -15,8 +19,8 @@ test('a saved reminder is scheduled with its advance alert and the first quick a
 
   const common = { title: 'First glass', logButton: { title: 'Log 150 ml', amountMl: 150 } };
   expect(app.listPending()).toMatchObject([
-    { ...common, weekly: { weekday: 1, hour: 9, minute: 55 }, body: 'Water reminder in 5 minutes' },
-    { ...common, weekly: { weekday: 1, hour: 10, minute: 0 }, body: 'Time for a drink of water.' },
+    { ...common, trigger: { weekday: 1, minuteOfDay: 595 }, body: 'Water reminder in 5 minutes' },
+    { ...common, trigger: { weekday: 1, minuteOfDay: 600 }, body: 'Time for a drink of water.' },
   ]);
 });
 
@@ -28,7 +32,7 @@ test('each row stores the ids of its own pending notifications', async () => {
   expect(reminders.map(({ notificationIds }) => notificationIds.length)).toEqual([7, 35]);
   for (const reminder of reminders) {
     const pending = app.listPending().filter(({ reminderId }) => reminderId === reminder.id);
-    expect(reminder.notificationIds).toEqual(pending.map(({ id }) => id));
+    expect(reminder.notificationIds).toEqual(pending.map(({ id }) => id).sort());
   }
 });
 
@@ -81,23 +85,53 @@ test('a sync starts only after the previous one has finished', async () => {
   expect(listPending).toHaveBeenCalledTimes(2);
 });
 
-test.each([
-  ['runs out', 120],
-  ['is cut by the cap', 15],
-])('only the last reminder before the plan %s asks to open the app', async (_, intervalMin) => {
-  const app = await launchApp({ reminders: [buildIntervalReminder({ intervalMin })] });
+test('a sync on a later day runs one statement', async () => {
+  const app = await launchApp({ reminders: [REMINDER, buildIntervalReminder()] });
+  setNow('2027-01-23T12:00+01:00');
+  app.shouldStatementFail.mockClear();
 
-  const prompts = app.listPending().filter(({ body }) => body.includes('Open Brimful'));
+  await syncReminders(app.runtime);
 
-  expect(prompts).toEqual([app.listPending().at(-1)]);
+  expect(app.shouldStatementFail).toHaveBeenCalledTimes(1);
+});
+
+test('a sync scans no entries', async () => {
+  const app = await launchApp({ reminders: [REMINDER] });
+  await syncReminders(app.runtime);
+
+  const steps = await app.queryRows(
+    `EXPLAIN QUERY PLAN ${app.shouldStatementFail.mock.lastCall[0]}`,
+  );
+
+  expect(JSON.stringify(steps).match(/\w+ WaterEntry /g)).toEqual(
+    Array(2).fill('SEARCH WaterEntry '),
+  );
+});
+
+describe('the request to open the app', () => {
+  const listPrompts = (app) =>
+    app.listPending().filter(({ body }) => body.includes('Open Brimful'));
+
+  test('is on the last reminder of a cut plan', async () => {
+    const app = await launchApp({
+      reminders: [buildIntervalReminder({ intervalMin: 15, weekdays: 62 })],
+    });
+
+    expect(listPrompts(app)).toEqual([app.listPending().at(-1)]);
+  });
+
+  test('is absent from a complete plan', async () => {
+    const app = await launchApp({ reminders: [buildIntervalReminder({ intervalMin: 15 })] });
+
+    expect(listPrompts(app)).toEqual([]);
+  });
 });
 
 test.each([
   [49, true],
   [50, false],
 ])('adding to %i reminders returns %s', async (length, expected) => {
-  const reminders = Array.from({ length }, (_, index) => buildFixedReminder({ id: `r${index}` }));
-  const app = await launchApp({ reminders });
+  const app = await launchApp({ reminders: buildReminderList(length) });
 
   expect(await addReminder(app.runtime, REMINDER)).toBe(expected);
   expect((await app.readContents()).reminders).toHaveLength(50);

@@ -1,3 +1,4 @@
+import { SCHEDULER_TIMEOUT_MS } from '@/services/reminderScheduler';
 import { addEntry } from '@/store/entries';
 import { addReminder, updateReminder } from '@/store/reminders/edits';
 import { requestNotificationPermission } from '@/store/reminders/permission';
@@ -7,8 +8,11 @@ import { buildIntervalReminder } from '../../../support/records';
 import { launchApp } from '../launchApp';
 
 /** Fills the system's list, so a notification that is not cancelled displaces a planned one. */
-const REMINDER = buildIntervalReminder({ intervalMin: 30 });
+const REMINDER = buildIntervalReminder({ intervalMin: 30, weekdays: 62 });
 const EDITED_REMINDER = { ...REMINDER, windowStart: '09:10' };
+
+/** Long enough for the retry after a failure, and too short for a firing. */
+const RETRY_WAIT_MS = 120_000;
 
 const rejectCall = () => Promise.reject(new Error('scheduler failed'));
 const blockCall = () => new Promise(() => {});
@@ -53,6 +57,30 @@ describe.each([
     await expectSameAsCleanSync(app);
   });
 
+  test('a rejection is logged once', async () => {
+    const app = await editWithFault(methodName, callIndex, rejectCall);
+
+    expect(app.logger.logError.mock.calls).toEqual([
+      [expect.any(String), new Error('scheduler failed')],
+    ]);
+  });
+
+  test('a call that hangs times out as not delivered', async () => {
+    const app = await editWithFault(methodName, callIndex, blockCall);
+
+    await jest.advanceTimersByTimeAsync(SCHEDULER_TIMEOUT_MS);
+
+    expect(app.getState().failedReminderIds).toEqual([REMINDER.id]);
+  });
+
+  test('a call that hangs is retried without the user', async () => {
+    const app = await editWithFault(methodName, callIndex, blockCall);
+
+    await jest.advanceTimersByTimeAsync(RETRY_WAIT_MS);
+
+    await expectSameAsCleanSync(app);
+  });
+
   test('a crash is repaired by the next launch', async () => {
     const app = await editWithFault(methodName, callIndex, blockCall);
 
@@ -60,6 +88,22 @@ describe.each([
 
     await expectSameAsCleanSync(app);
   });
+});
+
+test('a request that hangs delays no other', async () => {
+  const app = await editWithFault('schedule', 0, blockCall);
+
+  expect(app.listPending()).toHaveLength(63);
+});
+
+test('retries stop after a success', async () => {
+  const app = await editWithFault('schedule', 0, rejectCall);
+  await jest.advanceTimersByTimeAsync(RETRY_WAIT_MS);
+  const listPending = jest.spyOn(app.scheduler, 'listPending');
+
+  await jest.advanceTimersByTimeAsync(RETRY_WAIT_MS);
+
+  expect(listPending).not.toHaveBeenCalled();
 });
 
 test('a blocked sync does not block a drink', async () => {

@@ -3,7 +3,7 @@ import { setDailyGoal, setUnit, updateSettings } from '@/store/preferences';
 import { replaceAllQuickAmounts } from '@/store/quickAmounts';
 import { updateReminder } from '@/store/reminders/edits';
 import { DEFAULT_NOW, flushPromises, setNow, setTimeZone } from '../../../support/clock';
-import { buildEntry, buildIntervalReminder } from '../../../support/records';
+import { buildEntry, buildIntervalReminder, buildReminderList } from '../../../support/records';
 import { launchApp } from '../launchApp';
 
 const REMINDER = buildIntervalReminder();
@@ -22,27 +22,50 @@ test.each([
   ['a quiet hours edit', (app) => updateSettings(app.runtime, { quietStart: '23:00' })],
   ['the Log button', (app) => app.scheduler.respond(app.deliverNext(), 'log')],
   ['the Snooze button', (app) => app.scheduler.respond(app.deliverNext(), 'snooze')],
+  ['a tap on the body', (app) => app.scheduler.respond(app.deliverNext(), 'open')],
+  ['the skip switch', (app) => updateSettings(app.runtime, { skipAfterEntry: true })],
   ['midnight', () => jest.advanceTimersByTimeAsync(60_000)],
   ['a new first quick amount', (app) => replaceAllQuickAmounts(app.runtime, [330])],
   ['a unit change', (app) => setUnit(app.runtime, 'oz')],
-  ['meeting the goal', (app) => addEntry(app.runtime, 2000)],
-])('%s extends the plan to seven days from now', async (_, runTrigger) => {
+])('%s refreshes the plan', async (_, runTrigger) => {
   const app = await launchApp({ reminders: [REMINDER] });
+  const lostId = app.listPending().at(-1).id;
+  await app.scheduler.cancel([lostId]);
   setNow('2027-01-21T23:59+01:00');
 
   await runTrigger(app);
-
-  expect((await listFirings(app)).at(-1)).toEqual(new Date('2027-01-28T17:00+01:00'));
-});
-
-test('a drink that leaves the goal unmet causes no sync', async () => {
-  const app = await launchApp({ reminders: [REMINDER] });
-  const listPending = jest.spyOn(app.scheduler, 'listPending');
-
-  await addEntry(app.runtime, 250);
   await flushPromises();
 
+  expect(app.listPending().map(({ id }) => id)).toContain(lostId);
+});
+
+test.each([
+  [250, { pauseWhenGoalMet: true }],
+  [2000, { pauseWhenGoalMet: false }],
+])('an entry of %i ml with %j runs one statement and no sync', async (amountMl, settings) => {
+  const app = await launchApp({ reminders: [REMINDER], settings });
+  const listPending = jest.spyOn(app.scheduler, 'listPending');
+  app.shouldStatementFail.mockClear();
+
+  await addEntry(app.runtime, amountMl);
+  await flushPromises();
+
+  expect(app.shouldStatementFail).toHaveBeenCalledTimes(1);
   expect(listPending).not.toHaveBeenCalled();
+});
+
+test('with the app open, a cut plan misses no firing past its first gap', async () => {
+  setNow('2027-01-21T08:59+01:00');
+  const reminders = buildReminderList(10, buildIntervalReminder({ intervalMin: 15 }));
+  const app = await launchApp({ reminders });
+
+  // From 09:00 to 11:59, which is twelve firings of each reminder.
+  for (let minuteCount = 0; minuteCount < 180; minuteCount++) {
+    await jest.advanceTimersByTimeAsync(60_000);
+    app.scheduler.deliverDue();
+  }
+
+  expect(app.scheduler.listDeliveredIds()).toHaveLength(120);
 });
 
 test('every Log button follows the first quick amount and the unit', async () => {
@@ -78,6 +101,19 @@ describe('pausing when the goal is met', () => {
   });
 
   const entry = buildEntry(2000, DEFAULT_NOW);
+
+  test('does not outlast a midnight that passes in the background', async () => {
+    const settings = { pauseWhenGoalMet: true };
+    const app = await launchApp({ reminders: [REMINDER], entries: [entry], settings });
+    setNow(TOMORROW_FIRING);
+
+    await app.scheduler.respond(app.deliverNext(), 'snooze');
+
+    expect((await listFirings(app)).slice(0, 2)).toEqual([
+      new Date('2027-01-22T09:10+01:00'),
+      new Date('2027-01-22T11:00+01:00'),
+    ]);
+  });
 
   test.each([
     ['the total drops', (runtime) => deleteEntry(runtime, entry)],

@@ -1,0 +1,1 @@
+export { ExactAlarmsSheet as default } from '@/screens/reminders/ExactAlarmsSheet';
