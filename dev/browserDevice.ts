@@ -24,6 +24,14 @@ export function createBrowserDevice(): Device {
       style.backgroundColor = backgroundColor;
     },
 
+    isInBackground: () => document.visibilityState === 'hidden',
+
+    onPause(listener) {
+      document.addEventListener('visibilitychange', () => {
+        if (document.visibilityState === 'hidden') listener();
+      });
+    },
+
     onResume(listener) {
       document.addEventListener('visibilitychange', () => {
         if (document.visibilityState === 'visible') listener();

@@ -11,14 +11,23 @@ import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
 import { suppressClicksAfterDrags } from './mouseDrags';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
+import { createStorageHandles } from './storageHandles';
 
 const database = createBrowserDatabase();
 const scheduler = createBrowserScheduler();
 const handles = createDevHandles(database, scheduler);
+const storageHandles = createStorageHandles(database);
+Object.assign(globalThis, { brimfulStorage: storageHandles });
+
+/** `brimfulDev` appears once the database opens, which after damage is on recovery. */
+async function openAndPublishHandles(): Promise<void> {
+  await database.open();
+  Object.assign(globalThis, { brimfulDev: handles });
+}
 
 const App = createApp(
   {
-    repository: createRepository(database),
+    repository: { ...createRepository(database), open: openAndPublishHandles },
     scheduler,
     device: createBrowserDevice(),
     logger: BROWSER_LOGGER,
@@ -26,17 +35,11 @@ const App = createApp(
   BROWSER_CONTROLS,
 );
 
-// The app shows its own screen if the database does not open.
-database.open().then(
-  () => Object.assign(globalThis, { brimfulDev: handles }),
-  () => undefined,
-);
-
 function Preview(): ReactNode {
   return (
     <>
       <App />
-      <PreviewOverlay handles={handles} scheduler={scheduler} />
+      <PreviewOverlay handles={handles} storageHandles={storageHandles} scheduler={scheduler} />
     </>
   );
 }

@@ -4,8 +4,10 @@ import type { PermissionStatus } from '@/domain/model';
 import { INITIAL_SYSTEM_STATE, type MemoryScheduler } from '../../test/standIns/memoryScheduler';
 import type { DevHandles } from '../handles';
 import { usePreviewState } from '../previewState';
+import type { StorageHandles } from '../storageHandles';
 
 const SAMPLE_DAY_COUNTS = { 'a month': 31, 'a year': 365, 'ten years': 3650 };
+const DAMAGE_TARGETS = { totals: 'DailyTotal', drinks: 'WaterEntry' };
 const PERMISSIONS: readonly PermissionStatus[] = ['undetermined', 'granted', 'denied'];
 
 const PANEL_STYLE: CSSProperties = {
@@ -22,10 +24,11 @@ const COLUMN_STYLE: CSSProperties = { display: 'grid', gap: 6, marginTop: 8 };
 
 interface ControlPanelProps {
   handles: DevHandles;
+  storageHandles: StorageHandles;
   scheduler: MemoryScheduler;
 }
 
-export function ControlPanel({ handles, scheduler }: ControlPanelProps): ReactNode {
+export function ControlPanel({ handles, storageHandles, scheduler }: ControlPanelProps): ReactNode {
   const { permission, pending } = useStore(scheduler.system);
   const { areWritesFailing } = usePreviewState();
   const [nextNotification] = pending;
@@ -38,6 +41,7 @@ export function ControlPanel({ handles, scheduler }: ControlPanelProps): ReactNo
 
   async function resetPreview(): Promise<void> {
     await handles.replaceData({});
+    await storageHandles.deleteArchivedFiles();
     scheduler.system.setState(INITIAL_SYSTEM_STATE);
   }
 
@@ -54,6 +58,15 @@ export function ControlPanel({ handles, scheduler }: ControlPanelProps): ReactNo
           </button>
         ))}
         <button onClick={() => replaceDataAndReload(resetPreview)}>Reset to a fresh install</button>
+        <button onClick={storageHandles.backUp}>Make today’s copy</button>
+        {Object.entries(DAMAGE_TARGETS).map(([noun, table]) => (
+          <button
+            key={table}
+            onClick={() => replaceDataAndReload(() => storageHandles.damageTable(table))}
+          >
+            {`Damage the ${noun}`}
+          </button>
+        ))}
         <button
           disabled={!nextNotification}
           onClick={() => nextNotification && handles.deliver(nextNotification.id)}

@@ -1,11 +1,32 @@
 export type SqlValue = string | number | null;
 
-/** The part of expo-sqlite's `SQLiteDatabase` that the repository uses. */
+/** The part of expo-sqlite that the repository uses. */
 export interface SqlConnection {
   execAsync(sql: string): Promise<void>;
   runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }>;
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]>;
+  /** Copies every page to the database `fileName` in one transaction, with SQLite's backup API. */
+  copyToAsync(fileName: string): Promise<void>;
   closeAsync(): Promise<void>;
+}
+
+/** The first column of every row. */
+export async function queryValues<Value extends SqlValue>(
+  connection: SqlConnection,
+  sql: string,
+): Promise<Value[]> {
+  const rows = await connection.getAllAsync<Record<string, Value>>(sql, []);
+  return rows.flatMap((row) => Object.values(row).slice(0, 1));
+}
+
+/** For statements that always return a row, such as aggregates. */
+export async function queryValue<Value extends SqlValue>(
+  connection: SqlConnection,
+  sql: string,
+): Promise<Value> {
+  const [value] = await queryValues<Value>(connection, sql);
+  if (value === undefined) throw new Error(`Query returned no row: sql=${sql}`);
+  return value;
 }
 
 /**
@@ -16,13 +37,15 @@ export async function runInTransaction<T>(
   connection: SqlConnection,
   task: () => Promise<T>,
 ): Promise<T> {
+  await connection.execAsync('BEGIN IMMEDIATE');
   try {
-    await connection.execAsync('BEGIN IMMEDIATE');
     const result = await task();
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {
-    await connection.execAsync('ROLLBACK').catch(() => undefined);
+    await connection.execAsync('ROLLBACK').catch((rollbackError) => {
+      throw new Error(`Transaction failed: rollbackError=${rollbackError}`, { cause: error });
+    });
     throw error;
   }
 }

@@ -9,6 +9,10 @@ export function createRepository(database: Database): Repository {
   return {
     open: database.open,
     waitUntilIdle: database.waitUntilIdle,
+    backUp: database.backUp,
+    repairIfDamaged: database.repairIfDamaged,
+    onDamage: database.onDamage,
+    recover: database.recover,
     entries: createEntryRepository(database),
     preferences: createPreferencesRepository(database),
     reminders: createReminderRepository(database),

@@ -1,6 +1,8 @@
 import type { SqlConnection, SqlValue } from './connection';
 
-// Column names come from the keys of typed model objects, never from user input.
+// Column names come from the schema or the keys of typed model objects, never from user input.
+
+const ROWS_PER_STATEMENT = 5000;
 
 /** Booleans are stored as 0 or 1, and arrays as JSON text. */
 function toSqlValue(value: SqlValue | boolean | string[]): SqlValue {
@@ -19,6 +21,22 @@ export async function insertRow(
     `INSERT INTO ${table} (${columns.join(', ')}) VALUES (${placeholders.join(', ')})`,
     Object.values(row).map(toSqlValue),
   );
+}
+
+/** Passes the rows as JSON, because a statement for each costs three native calls. */
+export async function insertRows<Row>(
+  connection: SqlConnection,
+  table: string,
+  columns: readonly (keyof Row & string)[],
+  rows: readonly Row[],
+): Promise<void> {
+  const selections = columns.map((_, index) => `value ->> ${index}`);
+  const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${selections.join()} FROM json_each(?)`;
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const values = batch.map((row) => columns.map((column) => row[column]));
+    await connection.runAsync(sql, [JSON.stringify(values)]);
+  }
 }
 
 /** Sets only the columns in `changes`. Rejects if no row has `id`. */

@@ -5,6 +5,7 @@ import { getCalendars } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, AppState } from 'react-native';
 import type { Device } from '@/services/device';
+import type { Logger } from '@/services/logger';
 import { playHaptic } from './haptics';
 import { readDeviceLocale } from './locale';
 import { openSystemSettings } from './systemSettings';
@@ -12,7 +13,7 @@ import { openSystemSettings } from './systemSettings';
 const SCREEN_READER_TIMEOUT_MS = 60_000;
 
 /** Must be called while the bundle loads, to record the time zone that the runtime started in. */
-export function createDevice(): Device {
+export function createDevice(logger: Logger): Device {
   // Hermes caches UTC offsets, and React Native never resets that cache. Each runtime records
   // its own zone, so a restart always clears the stale state and cannot loop.
   const launchTimeZone = readTimeZone();
@@ -38,7 +39,9 @@ export function createDevice(): Device {
     applyAppearance(appearance, backgroundColor) {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
       // Android rejects when it has no activity, and therefore no window to color.
-      setBackgroundColorAsync(backgroundColor).catch(() => undefined);
+      setBackgroundColorAsync(backgroundColor).catch((error) =>
+        logger.logError('setBackgroundColor', error),
+      );
     },
 
     onResume(listener) {
@@ -46,6 +49,15 @@ export function createDevice(): Device {
         if (state === 'active') listener();
       });
     },
+
+    onPause(listener) {
+      // iOS reports only `inactive` before the user closes the app in the app switcher.
+      AppState.addEventListener('change', (state) => {
+        if (state !== 'active') listener();
+      });
+    },
+
+    isInBackground: () => AppState.currentState === 'background',
 
     getChangedTimeZone() {
       const timeZone = readTimeZone();

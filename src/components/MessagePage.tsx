@@ -13,6 +13,8 @@ interface MessagePageProps {
   message: string;
   actionLabel: string;
   onAction: () => void;
+  /** Shown above the action. */
+  toast?: ReactNode;
 }
 
 /** A full page that explains a problem and offers one action. */
@@ -22,10 +24,19 @@ export function MessagePage({
   message,
   actionLabel,
   onAction,
+  toast,
 }: MessagePageProps): ReactNode {
   const styles = useStyles();
   return (
-    <FormPage hasGradient footer={<Button label={actionLabel} onPress={onAction} />}>
+    <FormPage
+      hasGradient
+      footer={
+        <>
+          {toast}
+          <Button label={actionLabel} onPress={onAction} />
+        </>
+      }
+    >
       <View style={styles.content}>
         <View style={styles.icon}>
           <Icon name={icon} size={44} color="accent" />

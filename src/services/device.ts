@@ -17,6 +17,9 @@ export interface Device {
   openSystemSettings(page: SettingsPage): Promise<void>;
   /** Calls `listener` each time the app returns to the foreground. */
   onResume(listener: () => void): void;
+  /** Calls `listener` at least once each time the app leaves the foreground. */
+  onPause(listener: () => void): void;
+  isInBackground(): boolean;
   /** The device's IANA zone if `Date` still uses one that the device has left, otherwise `null`. */
   getChangedTimeZone(): string | null;
   restartApp(): Promise<void>;

@@ -23,10 +23,9 @@ export function RootLayout(): ReactNode {
   }, [isLoading]);
 
   if (isLoading) return null;
-  if (loadStatus !== 'ready') return <LoadFailureScreen failure={loadStatus} />;
   return (
     <>
-      <RootStack />
+      {loadStatus === 'ready' ? <RootStack /> : <LoadFailureScreen failure={loadStatus} />}
       <TouchGuard />
     </>
   );

@@ -6,8 +6,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { type Controls, ControlsContext } from '@/components/controls';
 import { ICON_FONT_ASSETS } from '@/components/Icon';
 import type { Services } from '@/services/services';
+import { scheduleBackups } from '@/store/backups';
 import { RuntimeContext } from '@/store/hooks';
 import { startRuntime } from '@/store/lifecycle';
+import { watchForDamage } from '@/store/recovery';
 import { createRuntime } from '@/store/runtime';
 import { FONT_ASSETS } from '@/theme/typography';
 import { ColorSchemeProvider } from './ColorSchemeProvider';
@@ -18,6 +20,8 @@ export function createApp(services: Services, controls: Controls): ComponentType
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
   void startRuntime(runtime);
+  watchForDamage(runtime);
+  scheduleBackups(runtime);
   // Text falls back to the system font if a font file cannot be read.
   const fontsLoaded = loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS }).catch((error) =>
     services.logger.logError('loadFonts', error),

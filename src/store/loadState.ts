@@ -1,7 +1,16 @@
-import type { OpenFailure } from '@/services/repository';
+import type { BackupSummary, OpenFailure } from '@/services/repository';
+
+export type LoadFailure = OpenFailure | 'unavailable';
 
 export interface LoadState {
-  loadStatus: 'loading' | 'ready' | OpenFailure;
+  loadStatus: 'loading' | 'ready' | LoadFailure;
+  /** The backup on offer while `loadStatus` is `damaged`. */
+  restorableBackup: BackupSummary | null;
+  isRecovering: boolean;
 }
 
-export const INITIAL_LOAD_STATE: LoadState = { loadStatus: 'loading' };
+export const INITIAL_LOAD_STATE: LoadState = {
+  loadStatus: 'loading',
+  restorableBackup: null,
+  isRecovering: false,
+};

@@ -14,8 +14,16 @@ export async function loadStoredData(runtime: Runtime): Promise<void> {
     ]);
     store.setState({ ...preferences, ...todayState, reminders, loadStatus: 'ready' });
   } catch (error) {
-    if (!reportReadError(runtime, 'loadStoredData', error)) {
-      store.setState({ loadStatus: 'unavailable' });
-    }
+    if (!reportReadError(runtime, 'loadStoredData', error)) await diagnoseFailure(runtime, error);
   }
+}
+
+/** Damage can fail a load without failing a statement, as when a stored value no longer parses. */
+async function diagnoseFailure(runtime: Runtime, cause: unknown): Promise<void> {
+  try {
+    if (await runtime.repository.repairIfDamaged(cause)) return await loadStoredData(runtime);
+  } catch (error) {
+    if (reportReadError(runtime, 'repairIfDamaged', error)) return;
+  }
+  runtime.store.setState({ loadStatus: 'unavailable' });
 }

@@ -4,6 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
 import { createDevice } from '../../platform/device/device';
+import { flushPromises } from '../support/clock';
 import { describeOnPlatform, IS_ANDROID } from './platforms';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -17,6 +18,7 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 
+const logger = { logError: jest.fn() };
 let device;
 
 function setCalendar(overrides) {
@@ -37,7 +39,7 @@ beforeEach(() => {
   getLocales.mockReturnValue([{ decimalSeparator: ',', digitGroupingSeparator: '.' }]);
   setCalendar();
   AppState.currentState = 'active';
-  device = createDevice();
+  device = createDevice(logger);
 });
 
 test('appVersion comes from the app config', () => {
@@ -99,7 +101,7 @@ describe('time zone', () => {
 
   test('is not reported after a restart, even if Date still uses the old zone', () => {
     setCalendar({ timeZone: 'Asia/Tokyo' });
-    expect(createDevice().getChangedTimeZone()).toBeNull();
+    expect(createDevice(logger).getChangedTimeZone()).toBeNull();
   });
 
   test('restartApp reloads in the foreground', async () => {
@@ -120,6 +122,27 @@ test('onResume reports only a change to the active state', () => {
   const [, emitStateChange] = AppState.addEventListener.mock.lastCall;
   for (const state of ['inactive', 'background', 'active']) emitStateChange(state);
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['inactive', 1],
+  ['background', 1],
+  ['active', 0],
+])('onPause reports a change to the %s state %i times', (state, expectedCount) => {
+  const listener = jest.fn();
+  device.onPause(listener);
+  const [, emitStateChange] = AppState.addEventListener.mock.lastCall;
+  emitStateChange(state);
+  expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
+test.each([
+  ['background', true],
+  ['inactive', false],
+  ['active', false],
+])('isInBackground in the %s state is %s', (state, expected) => {
+  AppState.currentState = state;
+  expect(device.isInBackground()).toBe(expected);
 });
 
 test('announceMessage queues the message for the screen reader', () => {
@@ -145,10 +168,12 @@ describe('applyAppearance', () => {
     expect(setBackgroundColorAsync).toHaveBeenCalledWith('#F2F2F7');
   });
 
-  test('handles a rejection from a missing window', () => {
-    const catchSpy = spyOnRejectionHandlers(setBackgroundColorAsync);
+  test('logs a rejection from a missing window', async () => {
+    const error = new Error('The current activity is no longer available');
+    setBackgroundColorAsync.mockRejectedValueOnce(error);
     device.applyAppearance('light', '#F2F2F7');
-    expect(catchSpy).toHaveBeenCalledTimes(1);
+    await flushPromises();
+    expect(logger.logError).toHaveBeenCalledWith('setBackgroundColor', error);
   });
 });
 

@@ -1,13 +1,11 @@
 import type { GoalPeriod, Preferences, Settings, Unit, WaterEntry } from '@/domain/model';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import type { StoredReminder } from '@/services/reminderRepository';
-import type { SqlConnection } from '../../platform/database/connection';
 import type { Database } from '../../platform/database/database';
 import { createRepository } from '../../platform/database/repository';
-import { replaceRows } from '../../platform/database/rows';
+import { insertRows, replaceRows } from '../../platform/database/rows';
 
 const ENTRY_COLUMNS = ['id', 'amountMl', 'loggedAt', 'dayKey', 'createdAt', 'updatedAt'] as const;
-const ENTRIES_PER_STATEMENT = 5000;
 
 export interface DatabaseContents extends Omit<Preferences, 'settings'> {
   /** `null` before onboarding. */
@@ -51,7 +49,7 @@ export async function replaceContents(
       await replaceRows(connection, table, []);
     }
     await replaceRows(connection, 'Reminder', reminders);
-    await insertEntries(connection, entries);
+    await insertRows(connection, 'WaterEntry', ENTRY_COLUMNS, entries);
   });
   await createRepository(database).preferences.put({
     profile,
@@ -64,15 +62,4 @@ export async function replaceContents(
     })),
     quickAmounts,
   });
-}
-
-async function insertEntries(connection: SqlConnection, entries: WaterEntry[]): Promise<void> {
-  const values = ENTRY_COLUMNS.map((_, index) => `value ->> ${index}`);
-  const sql = `INSERT INTO WaterEntry (${ENTRY_COLUMNS.join()}) SELECT ${values.join()} FROM json_each(?)`;
-  for (let start = 0; start < entries.length; start += ENTRIES_PER_STATEMENT) {
-    const rows = entries
-      .slice(start, start + ENTRIES_PER_STATEMENT)
-      .map((entry) => ENTRY_COLUMNS.map((column) => entry[column]));
-    await connection.runAsync(sql, [JSON.stringify(rows)]);
-  }
 }

@@ -1,4 +1,19 @@
 import type { SqlConnection } from '../../platform/database/connection';
+import { DATABASE_FILE_NAME, type DatabaseFiles } from '../../platform/database/storage';
+
+/** Applies `wrap` to each connection to the app's database, and to no other. */
+export function wrapDatabaseConnections(
+  files: DatabaseFiles,
+  wrap: (connection: SqlConnection) => SqlConnection,
+): DatabaseFiles {
+  return {
+    ...files,
+    async open(name) {
+      const connection = await files.open(name);
+      return name === DATABASE_FILE_NAME ? wrap(connection) : connection;
+    },
+  };
+}
 
 export function isWriteStatement(sql: string): boolean {
   return /^\s*(INSERT|UPDATE|DELETE)\b/.test(sql);
@@ -18,6 +33,7 @@ export function injectFaults(
       runUnlessFailing(sql, () => connection.runAsync(sql, parameters)),
     getAllAsync: (sql, parameters) =>
       runUnlessFailing(sql, () => connection.getAllAsync(sql, parameters)),
+    copyToAsync: (fileName) => connection.copyToAsync(fileName),
     closeAsync: () => connection.closeAsync(),
   };
 }

@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 import type { SqlConnection } from '../../platform/database/connection';
 
-const sqlJsModule = initSqlJs();
+export const sqlJsModule = initSqlJs();
 
 /** An in-memory SQLite database, empty or loaded from the bytes of a file. */
 export async function createSqliteFile(bytes?: Uint8Array) {
@@ -10,7 +10,7 @@ export async function createSqliteFile(bytes?: Uint8Array) {
 }
 
 /** Closing the connection keeps the contents, as closing a file on disk does. */
-export function connectToFile(file): SqlConnection {
+export function connectToFile(file): Omit<SqlConnection, 'copyToAsync'> {
   return {
     async execAsync(sql) {
       file.exec(sql);

@@ -15,6 +15,7 @@ export const GERMAN_LOCALE = { ...BRITISH_LOCALE, decimalSeparator: ',', groupSe
 
 export function createTestDevice(locale = BRITISH_LOCALE) {
   let resumeListener;
+  let pauseListener;
   return {
     appVersion: '1.2.3',
     getLocale: jest.fn(() => locale),
@@ -28,6 +29,12 @@ export function createTestDevice(locale = BRITISH_LOCALE) {
     onResume(listener) {
       resumeListener = listener;
     },
+    onPause(listener) {
+      pauseListener = listener;
+    },
+    isInBackground: jest.fn(() => false),
+    /** Takes the app out of the foreground. */
+    emitPause: () => pauseListener(),
     /** Brings the app to the foreground. */
     emitResume: () => resumeListener(),
   };

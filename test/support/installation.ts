@@ -1,14 +1,20 @@
 import { createDatabase } from '../../platform/database/database';
 import { createRepository } from '../../platform/database/repository';
+import { DATABASE_FILE_NAME } from '../../platform/database/storage';
 import { readContents, replaceContents } from '../standIns/databaseContents';
-import { delayWrites, injectFaults, isWriteStatement } from '../standIns/faultyConnection';
+import {
+  delayWrites,
+  injectFaults,
+  isWriteStatement,
+  wrapDatabaseConnections,
+} from '../standIns/faultyConnection';
 import { createMemoryScheduler } from '../standIns/memoryScheduler';
-import { connectToFile, createSqliteFile } from '../standIns/sqlJsConnection';
+import { createSqliteFiles } from '../standIns/sqlJsFiles';
 import { createTestDevice } from '../standIns/testDevice';
 import { buildContents } from './records';
 
 /**
- * Everything that outlives one run of the app: the database file, the notification system and
+ * Everything that outlives one run of the app: the database's files, the notification system and
  * the device. Other options go to `buildContents`.
  */
 export async function createInstallation({
@@ -17,19 +23,21 @@ export async function createInstallation({
   locale,
   ...contents
 } = {}) {
-  const file = await createSqliteFile();
+  const files = await createSqliteFiles();
   const scheduler = createMemoryScheduler({ permission });
   const device = createTestDevice(locale);
   const logger = { logError: jest.fn() };
   let writeDelayMs = 0;
   const shouldStatementFail = jest.fn(() => false);
 
-  const directDatabase = createDatabase(async () => connectToFile(file));
+  const directDatabase = createDatabase(files, logger);
   await directDatabase.open();
   if (isOnboarded) await replaceContents(directDatabase, buildContents(contents));
 
   return {
-    file,
+    files,
+    /** The sql.js database, until recovery replaces it. */
+    file: files.getDatabase(DATABASE_FILE_NAME),
     scheduler,
     device,
     logger,
@@ -48,9 +56,11 @@ export async function createInstallation({
 
     /** The services for one run of the app. */
     createServices() {
-      const database = createDatabase(async () =>
-        delayWrites(injectFaults(connectToFile(file), shouldStatementFail), () => writeDelayMs),
+      files.releaseAll();
+      const faultyFiles = wrapDatabaseConnections(files, (connection) =>
+        delayWrites(injectFaults(connection, shouldStatementFail), () => writeDelayMs),
       );
+      const database = createDatabase(faultyFiles, logger);
       return { repository: createRepository(database), scheduler, device, logger };
     },
   };

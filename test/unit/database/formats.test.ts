@@ -2,8 +2,10 @@ import { readdirSync } from 'node:fs';
 import { createDatabase } from '../../../platform/database/database';
 import { migrateDatabase, MIGRATIONS } from '../../../platform/database/migrations';
 import { createRepository } from '../../../platform/database/repository';
+import { DATABASE_FILE_NAME } from '../../../platform/database/storage';
 import { readContents } from '../../standIns/databaseContents';
 import { connectToFile, createSqliteFile } from '../../standIns/sqlJsConnection';
+import { createSqliteFiles } from '../../standIns/sqlJsFiles';
 import { readTables } from '../readTables';
 import { FIXTURE_DIRECTORY, readExpectedContents, readFixtureBytes } from './fixtures';
 
@@ -36,8 +38,9 @@ describe.each(FORMAT_VERSIONS)('the fixture of format %i', (version) => {
   });
 
   test('opens with all of its contents', async () => {
-    const file = await createSqliteFile(readFixtureBytes(version));
-    const database = createDatabase(async () => connectToFile(file));
+    const files = await createSqliteFiles();
+    files.writeBytes(DATABASE_FILE_NAME, readFixtureBytes(version));
+    const database = createDatabase(files, { logError: jest.fn() });
     const { reminders, statistics } = createRepository(database);
 
     await database.open();
