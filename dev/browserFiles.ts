@@ -1,14 +1,14 @@
 import { deleteDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
-import type { SqlConnection } from '../platform/database/connection';
+import type { SqlConnection, SqlValue } from '../platform/database/connection';
 import { openExpoConnection, toSqlConnection } from '../platform/database/expoConnection';
 import { DATABASE_FILE_NAME, type DatabaseFiles } from '../platform/database/storage';
 
 // In a browser, expo-sqlite keeps its files in a pool of six slots, and cannot list or rename them.
 // A renamed file therefore moves to a directory of the preview's own, and opens in memory.
-export const POOL_DIRECTORY = 'expo-sqlite';
+const POOL_DIRECTORY = 'expo-sqlite';
 const ARCHIVE_DIRECTORY = 'archive';
 /** A slot starts with a header that holds the null-terminated path of its file. */
-export const SLOT_HEADER_BYTE_COUNT = 4096;
+const SLOT_HEADER_BYTE_COUNT = 4096;
 
 async function getDirectory(name: string): Promise<FileSystemDirectoryHandle> {
   return (await navigator.storage.getDirectory()).getDirectoryHandle(name, { create: true });
@@ -74,10 +74,27 @@ async function deleteFile(name: string): Promise<void> {
   else await deleteDatabaseAsync(name);
 }
 
-export const BROWSER_DATABASE_FILES: DatabaseFiles = {
-  open: async (name) =>
-    (await isArchived(name)) ? openInMemory(await readFileBytes(name)) : openExpoConnection(name),
+async function openFile(name: string): Promise<SqlConnection> {
+  const connection = (await isArchived(name))
+    ? await openInMemory(await readFileBytes(name))
+    : await openExpoConnection(name);
 
+  // In a browser, "Error finalizing statement" replaces the error of a failed read. Phones report
+  // SQLite's own error, and here only `execAsync` does.
+  async function getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
+    try {
+      return await connection.getAllAsync<Row>(sql, parameters);
+    } catch (error) {
+      if (/^\s*(SELECT|PRAGMA)\b/.test(sql)) await connection.execAsync(sql);
+      throw error;
+    }
+  }
+  return { ...connection, getAllAsync };
+}
+
+export const BROWSER_DATABASE_FILES: DatabaseFiles = {
+  open: openFile,
+  delete: deleteFile,
   list: async () => (await listAllFiles()).map(({ name, size }) => ({ name, byteCount: size })),
 
   async rename(name, newName) {
@@ -86,6 +103,4 @@ export const BROWSER_DATABASE_FILES: DatabaseFiles = {
     else await writeArchivedFile(newName, bytes);
     await deleteFile(name);
   },
-
-  delete: deleteFile,
 };

@@ -15,8 +15,9 @@ const MESSAGES = {
 export function LoadFailureScreen({ failure }: { failure: LoadFailure }): ReactNode {
   const runtime = useRuntime();
   const backup = useAppState((state) => state.restorableBackup);
-  if (failure === 'damaged')
+  if (failure === 'damaged') {
     return backup ? <RestoreScreen backup={backup} /> : <StartAgainScreen />;
+  }
 
   return (
     <MessagePage

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addEntry } from '@/store/entries';
 import { DATABASE_FILE_NAME } from '../../../platform/database/storage';
 import { editFile, overwritePage, PAGE_SIZE, truncateFile } from '../../support/damage';
@@ -50,8 +50,9 @@ describe('the app ends up usable, with at least the entries of the backup,', () 
 
   test('after truncation in the header, within a page or between pages', async () => {
     const lengths = [0, 1, 16, 99, 100, byteCount - 100, byteCount - 1];
-    for (let length = PAGE_SIZE; length < byteCount; length += 1.5 * PAGE_SIZE)
+    for (let length = PAGE_SIZE; length < byteCount; length += 1.5 * PAGE_SIZE) {
       lengths.push(length);
+    }
 
     for (const length of lengths) {
       await expectRecovery(`length ${length}`, () => truncateFile(app, length));
@@ -69,8 +70,9 @@ describe('the app ends up usable, with at least the entries of the backup,', () 
       (overwrites) =>
         expectRecovery(`sectors ${overwrites.map(({ sectorIndex }) => sectorIndex)}`, () =>
           editFile(app, (bytes) => {
-            for (const { sectorIndex, noise } of overwrites)
+            for (const { sectorIndex, noise } of overwrites) {
               bytes.set(noise, sectorIndex * sectorSize);
+            }
             return bytes;
           }),
         ),

@@ -41,13 +41,13 @@ describe.each(FORMAT_VERSIONS)('the fixture of format %i', (version) => {
     const files = await createSqliteFiles();
     files.writeBytes(DATABASE_FILE_NAME, readFixtureBytes(version));
     const database = createDatabase(files, { logError: jest.fn() });
-    const { reminders, statistics } = createRepository(database);
+    const { statistics } = createRepository(database);
 
     await database.open();
 
     expect({
       ...(await readContents(database)),
-      snoozes: await reminders.listSnoozes(),
+      snoozes: await database.queryRows('SELECT * FROM Snooze'),
       handledPresses: await database.queryRows('SELECT * FROM HandledPress'),
       answeredFirings: await database.queryRows('SELECT * FROM AnsweredFiring'),
       dayTotals: await statistics.listDayTotals(ALL_DAYS),
