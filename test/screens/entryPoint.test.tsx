@@ -85,6 +85,18 @@ describe('with a reminder set and the app closed', () => {
   });
 
   describeOnPlatform('android', () => {
+    test('a press evaluates no screen', async () => {
+      // The root layout and every tab import this module.
+      const loadPageFrame = jest.fn(() => jest.requireActual('@/components/PageFrame'));
+      jest.doMock('@/components/PageFrame', loadPageFrame);
+      closeAppUntil('16:01');
+      await pressWhileClosed('Log 150 ml');
+      expect(loadPageFrame).not.toHaveBeenCalled();
+
+      await renderApp();
+      expect(loadPageFrame).toHaveBeenCalled();
+    });
+
     test('a blocked channel turns reminders off', async () => {
       system.blockChannel();
       const view = await renderApp();

@@ -16,7 +16,7 @@ export function DeliveryOptions(): ReactNode {
       <SwitchRow
         icon="water-outline"
         title="Skip when I’ve just had a drink"
-        subtitle={`No interval reminders for ${SKIP_AFTER_ENTRY_MINUTES} minutes after it`}
+        subtitle={`Interval reminders pause for ${SKIP_AFTER_ENTRY_MINUTES}\u00a0minutes`}
         value={skipAfterEntry}
         onChange={(value) => updateSettings(runtime, { skipAfterEntry: value })}
       />

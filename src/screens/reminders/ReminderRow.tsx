@@ -69,9 +69,9 @@ function listDetails(
 ): string[] {
   const { advance, enabled } = reminder;
   return [
+    enabled && describeSilencing(reminder, quietHours),
     advance &&
       (describeAlertSilencing(reminder, quietHours) ?? `Alert ${ADVANCE_MINUTES} min before`),
-    enabled && describeSilencing(reminder, quietHours),
     enabled && isReminderPaused(reminder, isPausedToday) && 'Resting until tomorrow',
   ].filter((detail) => typeof detail === 'string');
 }
