@@ -13,7 +13,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     ...PHONE_CONTEXT,
-    hasTouch: true,
     actionTimeout: 20_000,
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',

@@ -17,6 +17,8 @@ export interface SampleOptions {
   dayCount: number;
   /** An exact count for every day. Without it, counts vary and some days are missed. */
   entriesPerDay?: number;
+  /** Overrides `entriesPerDay` for today. */
+  todayEntryCount?: number;
   seed?: number;
 }
 
@@ -42,7 +44,7 @@ function pickValue(values: number[], fraction: number): number {
 }
 
 export function createSampleContents(
-  { dayCount, entriesPerDay, seed = 2027 }: SampleOptions,
+  { dayCount, entriesPerDay, todayEntryCount = entriesPerDay, seed = 2027 }: SampleOptions,
   now: Date,
 ): PartialContents {
   const getRandom = createRandom(seed);
@@ -55,7 +57,8 @@ export function createSampleContents(
 
   const entries: WaterEntry[] = [];
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo--) {
-    const drinkCount = entriesPerDay ?? chooseDrinkCount(daysAgo);
+    const drinkCount =
+      (daysAgo === 0 ? todayEntryCount : entriesPerDay) ?? chooseDrinkCount(daysAgo);
     for (let index = 0; index < drinkCount; index++) {
       const minute =
         pickValue(DRINK_HOURS, (index + getRandom()) / drinkCount) * 60 +

@@ -7,6 +7,7 @@ import { getChromiumLaunchOptions } from './chromium';
 
 export const PHONE_CONTEXT = {
   viewport: { width: 390, height: 844 },
+  hasTouch: true,
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
 };

@@ -3,6 +3,7 @@ import { type Browser, chromium } from '@playwright/test';
 import { type ColorScheme, PALETTES } from '@/theme/palettes';
 import { PHONE_CONTEXT } from './browserProfile';
 import { getChromiumLaunchOptions } from './chromium';
+import { emulatePhone, PHONES } from './phones';
 import { startPreviewServer } from './previewServer';
 import { SCREEN_STEPS } from './screenshots/screenSteps';
 
@@ -24,6 +25,7 @@ async function captureScreens(
     deviceScaleFactor: PIXEL_RATIO,
     reducedMotion: 'reduce',
   });
+  await emulatePhone(page, PHONES.usual);
   await page.clock.install({ time: CLOCK_TIME });
 
   const screens: Buffer[] = [];
@@ -42,15 +44,21 @@ async function writeScreenRow(
 ): Promise<void> {
   const page = await browser.newPage({ deviceScaleFactor: PIXEL_RATIO });
   const images = screens.map(
-    (screen) => `<img src="data:image/png;base64,${screen.toString('base64')}">`,
+    (screen) => `<div><img src="data:image/png;base64,${screen.toString('base64')}"></div>`,
   );
   await page.setContent(`
     <style>
       body { margin: 0 }
       main { display: flex; gap: 24px; width: max-content; padding: 2px }
+      div { position: relative }
+      /* The camera cutout and the home indicator, in the safe areas. */
+      div::before, div::after { content: ''; position: absolute; left: 33%; width: 34%; border-radius: 20px }
+      div::before { top: 11px; height: 36px; background: black }
+      div::after { bottom: 8px; height: 5px; background: ${PALETTES[colorScheme].text} }
       img {
+        display: block;
         width: ${PHONE_CONTEXT.viewport.width}px;
-        border-radius: 32px;
+        border-radius: 44px;
         box-shadow: 0 0 0 2px ${PALETTES[colorScheme].outline};
       }
     </style>

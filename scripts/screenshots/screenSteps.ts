@@ -57,7 +57,7 @@ function pressButton(page: Page, name: string): Promise<void> {
 async function showTab(page: Page, name: string, expectedText: string): Promise<void> {
   await page.goto('/');
   await page.getByRole('tab', { name }).click();
-  await page.getByText(expectedText).waitFor();
+  await page.getByText(expectedText).first().waitFor();
 }
 
 async function showWelcome(page: Page): Promise<void> {
@@ -76,7 +76,7 @@ async function showToday(page: Page): Promise<void> {
 
 async function showEntrySheet(page: Page): Promise<void> {
   await pressButton(page, 'Custom');
-  await page.getByRole('radio', { name: '330 ml' }).click();
+  await page.getByRole('radio', { name: '750 ml' }).click();
 }
 
 async function showGoalReached(page: Page): Promise<void> {
@@ -84,7 +84,7 @@ async function showGoalReached(page: Page): Promise<void> {
   await pressButton(page, 'Add 500 ml');
   await pressButton(page, 'Add 350 ml');
   await page.getByText('Goal reached').waitFor();
-  await page.getByText('Added 2 drinks').waitFor();
+  await page.getByText('Added 350 ml').waitFor();
 }
 
 async function showLastWeek(page: Page): Promise<void> {
