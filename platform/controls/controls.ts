@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { Controls } from '@/components/controls';
 import { moveAccessibilityFocus } from './accessibilityFocus';
 import { interceptBackButton } from './backButton';
@@ -6,7 +5,6 @@ import { Picker } from './Picker';
 
 export const PHONE_CONTROLS: Controls = {
   Picker,
-  SheetTextInput: BottomSheetTextInput,
   moveAccessibilityFocus,
   interceptBackButton,
 };

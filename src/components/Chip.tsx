@@ -8,24 +8,27 @@ import { useTextWidth } from './useTextWidth';
 
 /** Below this text width, chips wrap to two a row. */
 const MIN_WIDTH_FOR_FOUR_COLUMNS = 280;
+const COLUMN_WIDTHS = { 2: '45%', 3: '30%', 4: '21%' } as const;
 
 interface ChipProps {
   text: string;
   /** The accessible name, if `text` is not enough. */
   label?: string;
   isSelected: boolean;
+  /** How many such chips share a row. */
+  columnCount?: 3 | 4;
   onPress: () => void;
 }
 
-export function Chip({ text, label = text, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ text, label, isSelected, columnCount = 4, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
-  const flexBasis = useTextWidth() >= MIN_WIDTH_FOR_FOUR_COLUMNS ? '21%' : '45%';
+  const flexBasis = COLUMN_WIDTHS[useTextWidth() >= MIN_WIDTH_FOR_FOUR_COLUMNS ? columnCount : 2];
   return (
     <Touchable
       role="radio"
       allowsRapidTaps
       aria-checked={isSelected}
-      label={label}
+      label={label ?? text}
       onPress={onPress}
       style={[styles.chip, { flexBasis }, isSelected && styles.selected]}
     >

@@ -3,10 +3,10 @@ import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, SPACING, TOAST_GAP, TOAST_HEIGHT } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
-import { Fade } from './Fade';
+import { EdgeFade } from './EdgeFade';
+import { HeaderGradient } from './HeaderGradient';
 import { useTabBarClearance } from './TabBar';
 
-const GRADIENT_HEIGHT = 360;
 /** Between the status bar and a page's first line. */
 const TOP_PADDING = 6;
 
@@ -46,11 +46,9 @@ export function PageFrame({ hasGradient, children }: PageFrameProps): ReactNode 
   const color = hasGradient ? 'headerGradient' : 'page';
   return (
     <View style={styles.page}>
-      {hasGradient && (
-        <Fade edge="top" color={color} height={GRADIENT_HEIGHT} opaqueHeight={paddingTop} />
-      )}
+      {hasGradient && <HeaderGradient solidHeight={paddingTop} />}
       {children}
-      <Fade edge="top" color={color} height={paddingTop} opaqueHeight={paddingTop * 0.65} />
+      <EdgeFade edge="top" color={color} height={paddingTop} fadeHeight={paddingTop * 0.35} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, type ReactNode, use } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/styles';
@@ -16,7 +17,7 @@ export function TextInput({
   ...props
 }: TextInputProps & { variant: TextVariant }): ReactNode {
   const palette = usePalette();
-  const { SheetTextInput } = useControls();
+  const { SheetTextInput = BottomSheetTextInput } = useControls();
   const isInSheet = use(IsInSheetContext);
   const Input = isInSheet ? SheetTextInput : NativeTextInput;
   const { font, maxFontScale } = TYPE_SCALE[variant];

@@ -21,8 +21,8 @@ export interface PickerProps {
 /** The parts of the UI that need a native implementation. An entry point provides them. */
 export interface Controls {
   Picker: ComponentType<PickerProps>;
-  /** A text input that moves its sheet above the keyboard. */
-  SheetTextInput: ComponentType<TextInputProps>;
+  /** Replaces the sheet library's text input. */
+  SheetTextInput?: ComponentType<TextInputProps>;
   /** Points the screen reader at `element`. */
   moveAccessibilityFocus: (element: HostInstance) => void;
   /** Calls `onBack` in place of the default action, until the returned function is called. */

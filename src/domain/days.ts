@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO } from 'date-fns/formatISO';
 import type { ClockTime, DayKey, DayRange, Timestamp, Weekday } from './model';
 
 export const EARLIEST_DAY: DayKey = '2000-01-01';
@@ -10,15 +8,22 @@ export const EARLIEST_DAY: DayKey = '2000-01-01';
 export const ALL_DAYS: DayRange = { firstDay: '0000-01-01', lastDay: '9999-12-31' };
 
 export function toDayKey(date: Date): DayKey {
-  return lightFormat(date, 'yyyy-MM-dd');
+  return formatISO(date, { representation: 'date' });
 }
 
 export function toClockTime(date: Date): ClockTime {
-  return lightFormat(date, 'HH:mm');
+  return formatMinuteOfDay(date.getHours() * 60 + date.getMinutes());
 }
 
 export function toTimestamp(date: Date): Timestamp {
-  return format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+  return toTimestampAtOffset(date, -date.getTimezoneOffset());
+}
+
+/** `offsetMinutes` is positive east of UTC. */
+export function toTimestampAtOffset(date: Date, offsetMinutes: number): Timestamp {
+  const localTime = new Date(date.getTime() + offsetMinutes * millisecondsInMinute).toISOString();
+  const offset = `${offsetMinutes < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(offsetMinutes))}`;
+  return localTime.replace('Z', offset);
 }
 
 /**
@@ -26,7 +31,8 @@ export function toTimestamp(date: Date): Timestamp {
  * forward by the gap, and a repeated time resolves to its first occurrence.
  */
 export function toLocalDate(dayKey: DayKey, clockTime: ClockTime = '00:00'): Date {
-  return parseISO(`${dayKey}T${clockTime}`);
+  const [year = NaN, month = NaN, day = NaN] = dayKey.split('-').map(Number);
+  return new Date(year, month - 1, day, 0, toMinuteOfDay(clockTime));
 }
 
 /** The date as it was written, whatever the current time zone is. */

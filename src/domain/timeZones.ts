@@ -1,13 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { formatMinuteOfDay } from './days';
+import { toTimestampAtOffset } from './days';
 import type { Timestamp } from './model';
 
 /** As `toTimestamp`, but in the IANA zone `timeZone` instead of the one that `Date` uses. */
 export function toTimestampInZone(date: Date, timeZone: string): Timestamp {
-  const offsetMinutes = getOffsetMinutes(date, timeZone);
-  const localTime = new Date(date.getTime() + offsetMinutes * millisecondsInMinute).toISOString();
-  const offset = `${offsetMinutes < 0 ? '-' : '+'}${formatMinuteOfDay(Math.abs(offsetMinutes))}`;
-  return localTime.replace('Z', offset);
+  return toTimestampAtOffset(date, getOffsetMinutes(date, timeZone));
 }
 
 /** Reads the digits of a formatted date, because `formatToParts` is unreliable on Hermes. */

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Fade } from '@/components/Fade';
+import { EdgeFade } from '@/components/EdgeFade';
 import { type Tab, TabBar, useTabBarClearance } from '@/components/TabBar';
 import { FloatingToast } from '@/features/toast/FloatingToast';
 import { SPACING } from '@/theme/metrics';
@@ -38,14 +38,13 @@ export function TabsLayout(): ReactNode {
 function TabsOverlay({ state, navigation }: BottomTabBarProps): ReactNode {
   const clearance = useTabBarClearance();
   useOpenTodayOnNotificationTap(navigation);
-  // The toast slides in beneath the tab bar, so it cannot take a tap that is meant for a tab.
   return (
     <>
-      <Fade
+      <EdgeFade
         edge="bottom"
         color="page"
         height={clearance + SPACING.lg}
-        opaqueHeight={clearance / 2}
+        fadeHeight={2 * SPACING.xxl}
       />
       <FloatingToast />
       <TabBar

@@ -1,7 +1,16 @@
 import { applyEntryChange, type EntryChange } from '@/domain/entries';
 import { findGoalForDay, isGoalMet } from '@/domain/goals';
 import { type Intake, sumEntries } from '@/domain/intake';
-import type { DayKey, DeviceLocale, Goal, Profile, Unit, WaterEntry } from '@/domain/model';
+import type {
+  DayKey,
+  DeviceLocale,
+  Goal,
+  Profile,
+  QuickAmount,
+  Unit,
+  WaterEntry,
+  Weekday,
+} from '@/domain/model';
 import { addAmountUsage, type AmountUsage } from '@/domain/preferredAmounts';
 import { type DayProgress, getDayProgress } from '@/domain/progress';
 import { memoizeLast } from '@/utils/memoizeLast';
@@ -12,13 +21,24 @@ export interface DisplayFormat extends DeviceLocale {
   unit: Unit;
 }
 
-// Selectors run on every state change, so those that visit all of today's entries are memoized.
+// Selectors run for every subscriber on every state change, so those that allocate are memoized.
 const applyPendingChanges = memoizeLast(
   (entries: WaterEntry[], changes: readonly EntryChange[], today: DayKey) =>
     changes.reduce((result, change) => applyEntryChange(result, change, today), entries),
 );
 const sumTodayEntries = memoizeLast(sumEntries);
 const addTodayUsage = memoizeLast(addAmountUsage);
+const getTodayProgress = memoizeLast(getDayProgress);
+const listAmounts = memoizeLast((quickAmounts: readonly QuickAmount[]) =>
+  quickAmounts.map(({ amountMl }) => amountMl),
+);
+const createDisplayFormat = memoizeLast(
+  (locale: DeviceLocale, weekStart: Weekday, unit: Unit): DisplayFormat => ({
+    ...locale,
+    weekStart,
+    unit,
+  }),
+);
 
 /** For code that runs only after onboarding. */
 export function selectProfile({ profile }: AppState): Profile {
@@ -32,7 +52,7 @@ export function selectUnit(state: AppState): Unit {
 
 export function selectDisplayFormat(state: AppState): DisplayFormat {
   const weekStart = state.settings.weekStart ?? state.locale.weekStart;
-  return { ...state.locale, weekStart, unit: selectUnit(state) };
+  return createDisplayFormat(state.locale, weekStart, selectUnit(state));
 }
 
 /** Includes changes whose writes are still in progress. Newest first. */
@@ -54,7 +74,7 @@ export function selectTodayGoal(state: AppState): Goal {
 }
 
 export function selectTodayProgress(state: AppState): DayProgress {
-  return getDayProgress(selectTodayIntake(state), selectTodayGoal(state), selectUnit(state));
+  return getTodayProgress(selectTodayIntake(state), selectTodayGoal(state), selectUnit(state));
 }
 
 export function selectIsTodayMet(state: AppState): boolean {
@@ -66,5 +86,5 @@ export function selectCurrentStreak(state: AppState): number {
 }
 
 export function selectQuickAmountsMl(state: AppState): number[] {
-  return state.quickAmounts.map(({ amountMl }) => amountMl);
+  return listAmounts(state.quickAmounts);
 }

@@ -15,7 +15,7 @@ const LIGHT_PALETTE = {
   waterMiddle: '#1A8EEB',
   waterBottom: '#0068D6',
   waterMuted: '#8FC8FF',
-  emptyGlyph: '#CFE6FF',
+  emptyGlyph: '#C4E0FF',
   onWater: '#FFFFFF',
   switchOn: '#0088FF',
   switchThumb: '#FFFFFF',

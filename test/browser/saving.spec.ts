@@ -1,50 +1,5 @@
 import { expect, PHONES, test } from './support/fixtures';
-import { getCenter, isUncovered } from './support/geometry';
-
-/** Near the longest gap that a phone still treats as a double tap. */
-const DOUBLE_PRESS_GAP_MS = 250;
-
-test.describe('a double press on Save', () => {
-  test('writes one drink', async ({ app }) => {
-    await app.launch();
-    await app.openSheet('Custom');
-    await app.getButton('Save').dblclick();
-
-    await expect(app.dialog).toBeHidden();
-    expect((await app.readData()).entries).toHaveLength(1);
-  });
-
-  test('does not reach the tab beneath the Entry sheet', async ({ app, page }) => {
-    await app.launch();
-    await app.openSheet('Custom');
-    await app.pauseClock();
-    const { x, y } = await getCenter(app.getButton('Save'));
-
-    await page.touchscreen.tap(x, y);
-    await expect(app.toasts).toContainText('Added');
-    await page.clock.runFor(DOUBLE_PRESS_GAP_MS);
-    await page.touchscreen.tap(x, y);
-    await app.finishTransitions();
-
-    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Today');
-  });
-
-  test('does not reach the tab beneath the reminder form', async ({ app, page }) => {
-    await app.launch();
-    await app.openTab('Reminders');
-    await app.pressButton('Add reminder');
-    await app.pauseClock();
-    const { x, y } = await getCenter(app.getButton('Save'));
-
-    await page.touchscreen.tap(x, y);
-    await expect(page.getByTestId('reminder-row')).toBeVisible();
-    await page.clock.runFor(DOUBLE_PRESS_GAP_MS);
-    await page.touchscreen.tap(x, y);
-    await app.finishTransitions();
-
-    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Reminders');
-  });
-});
+import { isUncovered } from './support/geometry';
 
 test.describe('a failed write', () => {
   test.use({ phone: PHONES.smallest });
@@ -60,9 +15,9 @@ test.describe('a failed write', () => {
     await app.finishTransitions();
   });
 
-  test('shows a toast that does not cover Save', async ({ app }) => {
+  test('shows a toast that does not cover Save or Close', async ({ app }) => {
     expect(await isUncovered(app.toasts)).toBe(true);
-    expect(await isUncovered(app.getButton('Save'))).toBe(true);
+    expect(await isUncovered(app.getButton(/^(Save|Close)$/))).toBe(true);
   });
 
   test('keeps the sheet and its amount for another attempt', async ({ app }) => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/Text';
+import { getPercentLevel } from './dropGeometry';
 import type { WaterMotion } from './useWaterMotion';
 
 interface AnimatedPercentProps {
@@ -9,44 +10,37 @@ interface AnimatedPercentProps {
   motion: WaterMotion;
   /** The height of the drop. */
   height: number;
-  /** Which side of the waterline this copy shows on. Two copies stay readable as the water passes. */
+  /** One copy stays on each side of the waterline, and they cross-fade. */
   isSubmerged: boolean;
 }
 
 export function AnimatedPercent({
   percent,
-  motion: { level, textLevel },
+  motion: { level, submersion },
   height,
   isSubmerged,
 }: AnimatedPercentProps): ReactNode {
-  // The clip box moves until one edge is on the waterline, and its content moves back.
-  const edge = isSubmerged ? 1 : 0;
-  const clipStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (edge - level.get()) * height }],
-  }));
-  const contentStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (0.5 - textLevel.get() - edge + level.get()) * height }],
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(isSubmerged ? submersion.get() : -submersion.get(), 0),
+    transform: [{ translateY: (0.5 - getPercentLevel(level.get(), isSubmerged)) * height }],
   }));
   const fontSize = height * (percent < 1000 ? 0.165 : 0.12);
 
   return (
-    <Animated.View aria-hidden style={[styles.clip, clipStyle]}>
-      <Animated.View style={[styles.content, contentStyle]}>
-        <Text
-          variant="figure"
-          color={isSubmerged ? 'onWater' : 'accent'}
-          isCentered
-          allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.25 }}
-        >
-          {`${percent}%`}
-        </Text>
-      </Animated.View>
+    <Animated.View aria-hidden style={[styles.container, animatedStyle]}>
+      <Text
+        variant="figure"
+        color={isSubmerged ? 'onWater' : 'accent'}
+        isCentered
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {`${percent}%`}
+      </Text>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  clip: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  content: { flex: 1, justifyContent: 'center' },
+  container: { position: 'absolute', inset: 0, justifyContent: 'center' },
 });

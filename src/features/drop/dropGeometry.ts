@@ -42,8 +42,14 @@ const SUBMERGED_FROM_LEVEL = 0.4;
 const WATERLINE_CLEARANCE = 0.135;
 
 /** The level of the percent's centre. It avoids the waterline, which would split its digits. */
-export function getPercentLevel(waterLevel: number): number {
-  return waterLevel < SUBMERGED_FROM_LEVEL
-    ? Math.max(CENTER_LEVEL, waterLevel + WATERLINE_CLEARANCE)
-    : Math.min(CENTER_LEVEL, waterLevel - WATERLINE_CLEARANCE);
+export function getPercentLevel(waterLevel: number, isSubmerged: boolean): number {
+  'worklet';
+  return isSubmerged
+    ? Math.min(CENTER_LEVEL, waterLevel - WATERLINE_CLEARANCE)
+    : Math.max(CENTER_LEVEL, waterLevel + WATERLINE_CLEARANCE);
+}
+
+/** 1 if the percent belongs in the water at `waterLevel`, and -1 if it belongs above it. */
+export function getSubmersion(waterLevel: number): number {
+  return waterLevel < SUBMERGED_FROM_LEVEL ? -1 : 1;
 }

@@ -7,7 +7,7 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { getPercentLevel, getWaterLevel } from './dropGeometry';
+import { getSubmersion, getWaterLevel } from './dropGeometry';
 
 const FALL_DURATION_MS = 240;
 const RISE_DURATION_MS = 600;
@@ -25,8 +25,8 @@ export interface WaterState {
 export interface WaterMotion {
   /** The height of the water as a fraction of the drop's. */
   level: SharedValue<number>;
-  /** The height of the percent's centre, in the same measure. */
-  textLevel: SharedValue<number>;
+  /** Moves between the values of `getSubmersion`. */
+  submersion: SharedValue<number>;
   /** The horizontal offset of the waves, in radians. */
   phase: SharedValue<number>;
   /** 1 just after a droplet lands, 0 at rest. */
@@ -43,7 +43,7 @@ export function useWaterMotion(
 ): WaterMotion {
   const initialLevel = getWaterLevel(initial.fraction);
   const level = useSharedValue(initialLevel);
-  const textLevel = useSharedValue(getPercentLevel(initialLevel));
+  const submersion = useSharedValue(getSubmersion(initialLevel));
   const phase = useSharedValue(0);
   const turbulence = useSharedValue(0);
   const fall = useSharedValue(1);
@@ -67,7 +67,7 @@ export function useWaterMotion(
     const settle = { duration: SETTLE_DURATION_MS, easing: Easing.out(Easing.quad) };
     const targetLevel = getWaterLevel(fraction);
     level.set(withDelay(delayMs, withTiming(targetLevel, rise)));
-    textLevel.set(withDelay(delayMs, withTiming(getPercentLevel(targetLevel), rise)));
+    submersion.set(withDelay(delayMs, withTiming(getSubmersion(targetLevel), rise)));
     phase.set(withDelay(delayMs, withTiming(shown.current.phase, settle)));
     turbulence.set(
       withDelay(
@@ -75,7 +75,7 @@ export function useWaterMotion(
         withSequence(withTiming(hasDroplet ? 1 : 0.4, { duration: 160 }), withTiming(0, settle)),
       ),
     );
-  }, [fraction, totalMl, isPaused, level, textLevel, phase, turbulence, fall]);
+  }, [fraction, totalMl, isPaused, level, submersion, phase, turbulence, fall]);
 
-  return { level, textLevel, phase, turbulence, fall };
+  return { level, submersion, phase, turbulence, fall };
 }

@@ -130,7 +130,7 @@ const useStyles = createStyleHook((palette) => ({
   },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
-  unit: { flexShrink: 0, marginBottom: 10 },
+  unit: { flexShrink: 0, marginStart: 2, marginBottom: 10 },
   input: {
     flexShrink: 1,
     minWidth: 0,

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useLayoutEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import ToastMessage from 'react-native-toast-message';
 import { useTabBarClearance } from '@/components/TabBar';
 import { useAppState } from '@/store/hooks';
@@ -19,7 +19,6 @@ export function FloatingToast(): ReactNode {
 
 function ToastPresenter(): ReactNode {
   const bottomOffset = useTabBarClearance() + TOAST_GAP;
-  const isMotionReduced = useReducedMotion();
   useLayoutEffect(() => ToastMessage.show({ bottomOffset }), [bottomOffset]);
 
   // The store times the toast, because Undo and screen readers change how long it stays.
@@ -30,14 +29,21 @@ function ToastPresenter(): ReactNode {
       position="bottom"
       autoHide={false}
       swipeable={false}
-      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : 160 }}
+      // The library's slide crosses the tab bar, and runs on the JavaScript thread on Android.
+      animationConfig={{ type: 'timing', duration: 0 }}
     />
   );
 }
 
 function CurrentToast(): ReactNode {
   const toast = useAppState((state) => state.toast);
-  return <View style={styles.column}>{toast && <ToastCard toast={toast} />}</View>;
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: 120 })), [opacity]);
+  return (
+    <Animated.View style={[styles.column, { opacity }]}>
+      {toast && <ToastCard toast={toast} />}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -51,6 +51,7 @@ export function EntryTimeField({
             <Chip
               key={text}
               text={text}
+              columnCount={3}
               isSelected={draft.kind === 'relative' && draft.minutesAgo === minutesAgo}
               onPress={() => onChange({ kind: 'relative', minutesAgo })}
             />

@@ -28,6 +28,7 @@ export function PreferredAmounts({
   // Read once, so that saving an entry does not change the chips of the closing sheet.
   const [usage] = useState(() => selectAmountUsage(runtime.store.getState()));
   const [isReplacing, setIsReplacing] = useState(false);
+  const amountsMl = listPreferredAmounts(quickAmountsMl, usage, format.unit);
   const hasButton = selectedMl !== null && includesAmount(quickAmountsMl, selectedMl, format.unit);
   const canKeep = selectedMl !== null && !hasButton;
 
@@ -54,12 +55,13 @@ export function PreferredAmounts({
     >
       {children}
       <ChipGroup label="Preferred amounts">
-        {listPreferredAmounts(quickAmountsMl, usage, format.unit).map((amountMl) => (
+        {amountsMl.map((amountMl) => (
           <Chip
             key={amountMl}
             text={formatAmountValue(amountMl, format)}
             label={formatAmount(amountMl, format)}
             isSelected={selectedMl !== null && includesAmount([selectedMl], amountMl, format.unit)}
+            columnCount={amountsMl.length > 6 ? 4 : 3}
             onPress={() => onSelect(amountMl)}
           />
         ))}

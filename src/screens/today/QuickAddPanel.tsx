@@ -9,9 +9,9 @@ import { Vessel } from '@/features/vessels/Vessel';
 import { addEntry } from '@/store/entries';
 import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { selectQuickAmountsMl } from '@/store/selectors';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { GRID_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
-import { type ButtonLayout, getButtonLayout } from './buttonLayout';
+import { type ButtonLayout, getButtonLayout, getCustomButtonLayout } from './buttonLayout';
 import { BUTTON_GAP, type TodayLayout } from './todayLayout';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Adjust before adding' }];
@@ -23,22 +23,25 @@ export function QuickAddPanel({ layout }: { layout: TodayLayout }): ReactNode {
   const { fontScale } = useWindowDimensions();
   const values = amountsMl.map((amountMl) => formatAmountValue(amountMl, format));
   const button = getButtonLayout(layout, fontScale, values, UNIT_LABELS[format.unit]);
+  const custom = getCustomButtonLayout(layout, amountsMl.length);
 
   return (
     <View style={styles.panel}>
-      {amountsMl.map((amountMl) => (
-        <QuickAddButton key={amountMl} amountMl={amountMl} layout={button} />
-      ))}
+      <View style={styles.amounts}>
+        {amountsMl.map((amountMl) => (
+          <QuickAddButton key={amountMl} amountMl={amountMl} layout={button} />
+        ))}
+      </View>
       <Touchable
         label="Custom"
         onPress={() => router.navigate('/entry')}
-        style={[styles.button, button.frame, styles.custom]}
+        style={[styles.button, styles.custom, { width: custom.width }]}
       >
         <Icon name="add" size={28} color="accent" />
         <Text
-          variant={button.isNarrow ? 'smallLabel' : 'label'}
+          variant={custom.labelScale < 1 ? 'smallLabel' : 'label'}
           color="accent"
-          maxFontSizeMultiplier={button.labelMaxScale}
+          maxFontSizeMultiplier={Math.min(Math.max(custom.labelScale, 1), GRID_MAX_FONT_SCALE)}
         >
           Custom
         </Text>
@@ -85,7 +88,7 @@ function QuickAddButton({
         <Text
           variant="smallLabel"
           color="onWater"
-          maxFontSizeMultiplier={layout.labelMaxScale}
+          maxFontSizeMultiplier={layout.unitMaxScale}
           style={!layout.isUnitInline && styles.stackedUnit}
         >
           {layout.isUnitInline ? ` ${UNIT_LABELS[format.unit]}` : UNIT_LABELS[format.unit]}
@@ -96,7 +99,8 @@ function QuickAddButton({
 }
 
 const useStyles = createStyleHook((palette) => ({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
+  panel: { flexDirection: 'row', gap: BUTTON_GAP },
+  amounts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: BUTTON_GAP },
   button: {
     flexGrow: 1,
     alignItems: 'center',
@@ -108,6 +112,7 @@ const useStyles = createStyleHook((palette) => ({
     boxShadow: `0 4px 10px ${palette.buttonShadow}`,
   },
   custom: {
+    flexGrow: 0,
     rowGap: SPACING.xs,
     backgroundColor: palette.card,
     boxShadow: `0 4px 10px ${palette.cardShadow}`,

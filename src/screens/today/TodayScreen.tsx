@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePageLayout } from '@/components/PageFrame';
 import { PageTitle } from '@/components/PageTitle';
@@ -15,7 +15,8 @@ import { StreakIndicator } from './StreakIndicator';
 import { getTodayLayout, SECTION_GAP } from './todayLayout';
 
 export function TodayScreen(): ReactNode {
-  const entries = useAppState(selectTodayEntries);
+  // Deferred, because mounting the new row would double the time until the new total shows.
+  const entries = useDeferredValue(useAppState(selectTodayEntries));
   return (
     <EntryListPage
       hasGradient

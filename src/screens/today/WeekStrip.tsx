@@ -12,32 +12,57 @@ import { WEEKDAY_NAMES } from '@/domain/weekdays';
 import { DropGlyph } from '@/features/drop/DropGlyph';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { selectTodayProgress, selectUnit } from '@/store/selectors';
-import type { AppState } from '@/store/state';
 import { RECENT_DAY_COUNT } from '@/store/today';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
+import type { ColorName } from '@/theme/palettes';
 import { createStyleHook } from '@/theme/styles';
 import { WEEK_STRIP_HEIGHT } from './todayLayout';
 
 export function WeekStrip(): ReactNode {
   const styles = useStyles();
   const today = useAppState((state) => state.today);
-  const days = Array.from({ length: RECENT_DAY_COUNT + 1 }, (_, index) =>
-    shiftDay(today, index - RECENT_DAY_COUNT),
-  );
+  const progress = useAppState(selectTodayProgress);
   return (
     <View testID="week-strip" style={styles.strip}>
-      {days.map((dayKey) => (
-        <WeekDay key={dayKey} dayKey={dayKey} isToday={dayKey === today} />
-      ))}
+      <EarlierDays today={today} />
+      <WeekDay dayKey={today} name="Today" shortName="Today" progress={progress} color="accent" />
     </View>
   );
 }
 
-function WeekDay({ dayKey, isToday }: { dayKey: DayKey; isToday: boolean }): ReactNode {
+function EarlierDays({ today }: { today: DayKey }): ReactNode {
+  const totals = useAppState((state) => state.recentDayTotals);
+  const goals = useAppState((state) => state.goals);
+  const unit = useAppState(selectUnit);
+
+  return Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
+    const dayKey = shiftDay(today, index - RECENT_DAY_COUNT);
+    const intake = totals.find((total) => total.dayKey === dayKey) ?? EMPTY_INTAKE;
+    const name = WEEKDAY_NAMES[getWeekday(dayKey)];
+    return (
+      <WeekDay
+        key={dayKey}
+        dayKey={dayKey}
+        name={name}
+        shortName={name.slice(0, 3)}
+        progress={getDayProgress(intake, findGoalForDay(goals, dayKey), unit)}
+        color="secondaryText"
+      />
+    );
+  });
+}
+
+interface WeekDayProps {
+  dayKey: DayKey;
+  name: string;
+  shortName: string;
+  progress: DayProgress;
+  color: ColorName;
+}
+
+function WeekDay({ dayKey, name, shortName, progress, color }: WeekDayProps): ReactNode {
   const styles = useStyles();
   const format = useDisplayFormat();
-  const progress = useAppState((state) => selectDayProgress(state, dayKey));
-  const name = isToday ? 'Today' : WEEKDAY_NAMES[getWeekday(dayKey)];
   return (
     <Touchable
       label={`${name}, ${describeProgress(progress, format)}`}
@@ -46,21 +71,11 @@ function WeekDay({ dayKey, isToday }: { dayKey: DayKey; isToday: boolean }): Rea
       style={styles.day}
     >
       <DropGlyph height={24} fraction={progress.fraction} />
-      <Text
-        variant="smallLabel"
-        color={isToday ? 'accent' : 'secondaryText'}
-        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-      >
-        {isToday ? name : name.slice(0, 3)}
+      <Text variant="smallLabel" color={color} maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
+        {shortName}
       </Text>
     </Touchable>
   );
-}
-
-function selectDayProgress(state: AppState, dayKey: DayKey): DayProgress {
-  if (dayKey === state.today) return selectTodayProgress(state);
-  const intake = state.recentDayTotals.find((total) => total.dayKey === dayKey) ?? EMPTY_INTAKE;
-  return getDayProgress(intake, findGoalForDay(state.goals, dayKey), selectUnit(state));
 }
 
 const useStyles = createStyleHook((palette) => ({

@@ -5,9 +5,9 @@ const FONT_SIZES = { total: 34, remaining: 24, label: 14 };
 const NUMBER_LINE_HEIGHT = 40;
 const LABEL_LINE_HEIGHT = 18;
 /** Half the width of the drop's tip, with a margin, at the bottom of each line. */
-const TIP_CLEARANCES = { number: 32, label: 48 };
+const TIP_CLEARANCES = { number: 36, label: 54 };
 /** The figures shrink to this fraction of their size before they move above the drop. */
-const MIN_FIT_RATIO = 0.85;
+const MIN_FIT_RATIO = 0.8;
 
 interface DropArea {
   width: number;
@@ -42,7 +42,7 @@ export function getFigureLayout(
   return {
     fonts: {
       total: { fontSize: FONT_SIZES.total * scale, lineHeight },
-      remaining: { fontSize: FONT_SIZES.remaining * scale, lineHeight },
+      remaining: { fontSize: FONT_SIZES.remaining * scale, lineHeight, height: lineHeight },
       unit: { fontSize: FONT_SIZES.label * scale },
       label: { fontSize: FONT_SIZES.label * scale, lineHeight: LABEL_LINE_HEIGHT * scale },
     },

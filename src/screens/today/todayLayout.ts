@@ -6,7 +6,6 @@ export const CARD_TOP_PADDING = 16;
 export const STATUS_HEIGHT = 42;
 export const WEEK_STRIP_HEIGHT = 58;
 export const BUTTON_GAP = 6;
-export const GRID_BUTTON_HEIGHT = 54;
 /** The font scale limit inside the card, whose height is fixed. */
 export const CARD_MAX_FONT_SCALE = 1.35;
 
@@ -14,8 +13,9 @@ const TITLE_HEIGHT = 68;
 const MAX_TITLE_SCALE = 1.14;
 /** The list's heading and its first row. */
 const LIST_PREVIEW_HEIGHT = SECTION_GAP + 34 + ENTRY_ROW_HEIGHT;
+const GRID_BUTTON_HEIGHT = 62;
 const GRID_FROM_FONT_SCALE = 1.3;
-const DROP_HEIGHTS = { min: 130, preferred: 190, max: 280 };
+const DROP_HEIGHTS = { min: 120, preferred: 190, max: 280 };
 
 interface Viewport {
   width: number;
@@ -45,8 +45,7 @@ export function getTodayLayout(
   const isButtonGrid = fontScale >= GRID_FROM_FONT_SCALE;
   const rowButtonHeight = width < 360 ? 74 : 82;
   const buttonHeight = isButtonGrid ? GRID_BUTTON_HEIGHT : rowButtonHeight;
-  // Custom is the last button.
-  const rowCount = isButtonGrid ? Math.ceil((buttonCount + 1) / 2) : 1;
+  const rowCount = isButtonGrid ? Math.ceil(buttonCount / 2) : 1;
   const titleHeight = TITLE_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_TITLE_SCALE);
 
   let freeHeight =

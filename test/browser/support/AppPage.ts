@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
 import { openPreview } from '../../../scripts/browserProfile';
 import { buildContents } from '../../support/records';
+import { getCenter } from './geometry';
 
 /** Later than the running clock can get within the test timeout, because it cannot go back. */
 const PAUSE_TIME = '2027-01-21T15:15:00+01:00';
+/** The longest gap that a phone treats as a double tap. */
+const DOUBLE_TAP_GAP_MS = 300;
 
 /** The locators and steps that the browser tests share. */
 export class AppPage {
@@ -47,6 +50,18 @@ export class AppPage {
 
   selectOption(name) {
     return this.page.getByRole('radio', { name, exact: true }).click();
+  }
+
+  /** Needs a paused clock. The second tap lands on whatever the first one has revealed. */
+  async doubleTap(locator) {
+    await locator.tap({ trial: true });
+    const { x, y } = await getCenter(locator);
+    await this.page.touchscreen.tap(x, y);
+    // Waits for any read or write that the first tap has queued.
+    await this.readData();
+    await this.page.clock.runFor(DOUBLE_TAP_GAP_MS);
+    await this.page.touchscreen.tap(x, y);
+    await this.finishTransitions();
   }
 
   async openTab(name) {

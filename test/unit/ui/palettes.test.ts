@@ -11,6 +11,8 @@ const BACKGROUNDS_BY_TEXT_COLOR = {
   warning: ['page', 'card', 'warningTint'],
   danger: ['page', 'card', 'dangerTint'],
   onAccent: ['accent'],
+  onToast: ['toast'],
+  toastAccent: ['toast'],
   onWater: ['waterBottom'],
 };
 const COLOR_PAIRS = Object.entries(BACKGROUNDS_BY_TEXT_COLOR).flatMap(([text, backgrounds]) =>
