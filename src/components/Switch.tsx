@@ -12,6 +12,7 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const palette = usePalette();
   return (
     <NativeSwitch
+      accessible
       accessibilityLabel={label}
       value={value}
       trackColor={{ false: palette.outline, true: palette.switchOn }}
