@@ -115,7 +115,7 @@ export function createDatabase(files: DatabaseFiles, logger: Logger): Database {
 
   return {
     open: () => runExclusive(() => Promise.resolve()),
-    waitUntilIdle: queue.waitUntilIdle,
+    waitUntilIdle: () => backupQueue.waitUntilIdle().then(queue.waitUntilIdle),
     backUp: () => backupQueue.enqueue(backUp),
     repairIfDamaged: (cause) => queue.enqueue(() => repairIfDamaged(cause)),
     onDamage: (listener) => void damageListeners.push(listener),

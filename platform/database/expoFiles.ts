@@ -16,7 +16,9 @@ export const EXPO_DATABASE_FILES: DatabaseFiles = {
   open: openExpoConnection,
 
   async list() {
-    const contents = getDirectory().list();
+    const directory = getDirectory();
+    // Android's Expo Go denies access to the directory, and must still get through a first launch.
+    const contents = directory.exists ? directory.list() : [];
     return contents.map(({ name, size }) => ({ name, byteCount: size ?? 0 }));
   },
 

@@ -23,10 +23,11 @@ export function scheduleBackups({ device, logger, repository, store }: Runtime):
 
   device.onPause(requestBackup);
   store.subscribe((state, previous) => {
-    if (state.historyRevision !== previous.historyRevision) {
-      if (device.isInBackground()) requestBackup();
-      else restartIdleTimeout();
-    } else if (state.loadStatus !== previous.loadStatus || state.today !== previous.today) {
+    const hasHistoryChanged = state.historyRevision !== previous.historyRevision;
+    const hasLoadedDay = state.loadStatus !== previous.loadStatus || state.today !== previous.today;
+    if (device.isInBackground()) {
+      if (hasHistoryChanged) requestBackup();
+    } else if (hasHistoryChanged || hasLoadedDay) {
       restartIdleTimeout();
     }
   });

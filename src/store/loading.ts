@@ -14,16 +14,21 @@ export async function loadStoredData(runtime: Runtime): Promise<void> {
     ]);
     store.setState({ ...preferences, ...todayState, reminders, loadStatus: 'ready' });
   } catch (error) {
-    if (!reportReadError(runtime, 'loadStoredData', error)) await diagnoseFailure(runtime, error);
+    if (reportReadError(runtime, 'loadStoredData', error)) return;
+    if (!(await checkForDamage(runtime, error))) store.setState({ loadStatus: 'unavailable' });
   }
 }
 
-/** Damage can fail a load without failing a statement, as when a stored value no longer parses. */
-async function diagnoseFailure(runtime: Runtime, cause: unknown): Promise<void> {
+/**
+ * For a failure that damage may have caused without failing a statement, as when a stored value no
+ * longer parses. Returns whether there was damage, which is then repaired or on screen.
+ */
+export async function checkForDamage(runtime: Runtime, cause: unknown): Promise<boolean> {
   try {
-    if (await runtime.repository.repairIfDamaged(cause)) return await loadStoredData(runtime);
+    const isRepaired = await runtime.repository.repairIfDamaged(cause);
+    if (isRepaired) await loadStoredData(runtime);
+    return isRepaired;
   } catch (error) {
-    if (reportReadError(runtime, 'repairIfDamaged', error)) return;
+    return reportReadError(runtime, 'checkForDamage', error);
   }
-  runtime.store.setState({ loadStatus: 'unavailable' });
 }

@@ -3,6 +3,7 @@ import { setNow } from '../support/clock';
 import { createInstallation } from '../support/installation';
 import { buildEntry } from '../support/records';
 import { mockNativeStorage } from './fakes/nativeStorage';
+import { describeOnPlatform } from './platforms';
 
 const ENTRIES = buildHistory(3);
 const NEW_ENTRY = buildEntry(250, '2027-01-21T09:00:00.000+01:00');
@@ -11,13 +12,17 @@ let nativeStorage;
 let repository;
 
 beforeEach(async () => {
-  jest.resetModules();
   installation = await createInstallation({ entries: ENTRIES });
-  nativeStorage = mockNativeStorage(installation);
+  loadAdapters();
+});
+
+function loadAdapters(nativeOptions) {
+  jest.resetModules();
+  nativeStorage = mockNativeStorage(installation, nativeOptions);
   const { createDatabase } = jest.requireActual('../../platform/database/database');
   const { createRepository } = jest.requireActual('../../platform/database/repository');
   repository = createRepository(createDatabase(loadExpoFiles(), installation.logger));
-});
+}
 
 function loadExpoFiles() {
   return jest.requireActual('../../platform/database/expoFiles').EXPO_DATABASE_FILES;
@@ -70,4 +75,13 @@ test('no native calls overlap while reads and a write meet a backup and a repair
     'damaged-1-2027-01-21.db',
   ]);
   expect(nativeStorage.overlappingCallCount).toBe(0);
+});
+
+describeOnPlatform('android', () => {
+  test('a first launch works in Expo Go, where expo-file-system cannot read the directory', async () => {
+    truncateFile(installation, 0);
+    loadAdapters({ hasDirectoryAccess: false });
+
+    expect(await repository.preferences.get()).toMatchObject({ profile: null });
+  });
 });

@@ -55,7 +55,7 @@ function createSqliteModule(files, runAsyncCall) {
   };
 }
 
-function createFileSystemModule(files, runAsyncCall) {
+function createFileSystemModule(files, runAsyncCall, hasDirectoryAccess) {
   class FileSystemPath {
     constructor(uri) {
       this.uri = uri;
@@ -81,7 +81,11 @@ function createFileSystemModule(files, runAsyncCall) {
   }
 
   class FileSystemDirectory extends FileSystemPath {
+    get exists() {
+      return hasDirectoryAccess;
+    }
     listAsRecords() {
+      if (!hasDirectoryAccess) throw new Error('Missing READ permission');
       expect(toPath(this.uri)).toBe(DIRECTORY_PATH);
       return files.listNames().map((name) => ({ isDirectory: false, uri: `${this.uri}/${name}` }));
     }
@@ -91,7 +95,7 @@ function createFileSystemModule(files, runAsyncCall) {
 }
 
 /** Makes the shipped adapters use the files of `installation`. Returns what the fakes observe. */
-export function mockNativeStorage({ files }) {
+export function mockNativeStorage({ files }, { hasDirectoryAccess = true } = {}) {
   const observations = { overlappingCallCount: 0 };
   let runningCallCount = 0;
 
@@ -108,6 +112,9 @@ export function mockNativeStorage({ files }) {
   const mockModule = (path, nativeModule) =>
     jest.doMock(`../../../node_modules/${path}`, () => nativeModule);
   mockModule('expo-sqlite/build/ExpoSQLite', createSqliteModule(files, runAsyncCall));
-  mockModule('expo-file-system/src/ExpoFileSystem', createFileSystemModule(files, runAsyncCall));
+  mockModule(
+    'expo-file-system/src/ExpoFileSystem',
+    createFileSystemModule(files, runAsyncCall, hasDirectoryAccess),
+  );
   return observations;
 }

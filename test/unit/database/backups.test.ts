@@ -92,6 +92,14 @@ test('an entry added during the copy is stored before the copy is checked', asyn
   expect(events).toEqual(['copy', 'check with 4 stored']);
 });
 
+test('waitUntilIdle waits for every step of a backup', async () => {
+  void backUpOn('2027-01-21');
+
+  await app.runtime.repository.waitUntilIdle();
+
+  expect(listBackupNames()).toEqual([BACKUP_FILE_NAME]);
+});
+
 describe('a file of format 1', () => {
   beforeEach(() => app.files.writeBytes(DATABASE_FILE_NAME, readFixtureBytes(1)));
 
