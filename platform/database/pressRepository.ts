@@ -50,7 +50,7 @@ export function createPressRepository(
       }),
 
     prunePresses: () =>
-      database.runExclusive(async (connection) => {
+      database.runTransaction(async (connection) => {
         await connection.runAsync(DELETE_OLD_PRESSES, []);
         await connection.runAsync(DELETE_OLD_ANSWERED_FIRINGS, []);
       }),

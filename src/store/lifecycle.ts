@@ -1,5 +1,6 @@
 import { getNextMinute } from '@/domain/days';
 import { loadStoredData } from './loading';
+import { watchForDamage } from './recovery';
 import { dismissDeliveredReminders, watchDismissalTriggers } from './reminders/dismissal';
 import { handleNotificationAction } from './reminders/notificationActions';
 import { syncReminders } from './reminders/sync';
@@ -10,6 +11,7 @@ import { hasDayChanged, refreshToday } from './today';
 /** Loads the stored data and keeps it current for the lifetime of the JavaScript runtime. */
 export function startRuntime(runtime: Runtime): Promise<void> {
   const { device, scheduler } = runtime;
+  watchForDamage(runtime);
   watchPlanInputs(runtime);
   watchDismissalTriggers(runtime);
   const initialLoad = loadStoredData(runtime);

@@ -23,6 +23,7 @@ export function listSkippedRanges(
   reminder: Reminder,
   { isPausedToday, latestEntryAt, answeredFirings, now }: SkipInput,
 ): MinuteRange[] {
+  /** Includes the minute in which the duration ends. */
   const createRange = (start: Timestamp, durationMinutes: number): MinuteRange => ({
     start: toPlanMinute(new Date(start), now),
     end: toPlanMinute(addMinutes(start, durationMinutes), now) + 1,

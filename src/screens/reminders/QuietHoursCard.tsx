@@ -16,9 +16,9 @@ export function QuietHoursCard(): ReactNode {
   // Times that are invalid or still being written. The next change applies to them.
   const [draft, setDraft] = useState<TimeRange | null>(null);
   const isFocused = useIsFocused();
-  if (draft && !isFocused) setDraft(null);
   const range = draft ?? { start: quietStart, end: quietEnd };
   const validation = validateTimeRange(range);
+  if (!validation.isValid && !isFocused) setDraft(null);
 
   async function saveRange(newRange: TimeRange): Promise<void> {
     setDraft(newRange);

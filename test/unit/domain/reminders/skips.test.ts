@@ -1,3 +1,4 @@
+import { findAnnouncedFiring } from '@/domain/reminders/firings';
 import { setNow } from '../../../support/clock';
 import {
   buildFixedReminder,
@@ -71,3 +72,17 @@ test('an answered firing beyond the next seven days skips nothing', () => {
 
   expect(formatPlanDay(buildPlan({ reminders: [REMINDER], answeredFirings }))).toEqual(WHOLE_DAY);
 });
+
+test.each([
+  ['2027-01-21T23:57:00+01:00', new Date('2027-01-22T00:02+01:00')],
+  ['2027-01-22T00:01:59+01:00', new Date('2027-01-22T00:02+01:00')],
+  ['2027-01-22T00:02:00+01:00', null],
+  ['2027-01-22T23:57:00+01:00', null],
+])(
+  'an alert for Fridays at 00:02 that is delivered at %s announces %j',
+  (deliveredAt, expected) => {
+    const reminder = buildFixedReminder({ timeOfDay: '00:02', weekdays: 32 });
+
+    expect(findAnnouncedFiring(reminder, new Date(deliveredAt))).toEqual(expected);
+  },
+);
