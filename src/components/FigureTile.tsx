@@ -51,7 +51,7 @@ export function FigureTile({ testID, label, icon, value, unit, note }: FigureTil
         )}
       </View>
       {note ? (
-        <Text variant="finePrint" color="secondaryText">
+        <Text testID={`${testID}-note`} variant="finePrint" color="secondaryText">
           {note}
         </Text>
       ) : null}

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
@@ -7,19 +8,22 @@ import { Text } from './Text';
 export interface PagerArrows {
   /** Completes the accessible names, as in "Previous week". */
   unitName: string;
-  hasPrevious: boolean;
-  hasNext: boolean;
-  onShift: (direction: -1 | 1) => void;
+  /** `null` disables the arrow. */
+  onPrevious: (() => void) | null;
+  onNext: (() => void) | null;
 }
 
 /** The title row of a card, between previous and next buttons if `arrows` is given. */
 export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | null }): ReactNode {
-  const announcedTitle = useRef(title);
+  const isFocused = useIsFocused();
+  const previousTitle = useRef(title);
   // iOS has no live regions, and the screen reader's focus stays on the arrow.
   useEffect(() => {
-    if (title !== announcedTitle.current) AccessibilityInfo.announceForAccessibility(title);
-    announcedTitle.current = title;
-  }, [title]);
+    if (isFocused && title !== previousTitle.current) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+    previousTitle.current = title;
+  }, [title, isFocused]);
 
   return (
     <View style={styles.row}>
@@ -29,8 +33,8 @@ export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | 
           icon="chevron-back"
           variant="accent"
           allowsRapidTaps
-          disabled={!arrows.hasPrevious}
-          onPress={() => arrows.onShift(-1)}
+          disabled={!arrows.onPrevious}
+          onPress={() => arrows.onPrevious?.()}
         />
       )}
       <Text
@@ -49,8 +53,8 @@ export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | 
           icon="chevron-forward"
           variant="accent"
           allowsRapidTaps
-          disabled={!arrows.hasNext}
-          onPress={() => arrows.onShift(1)}
+          disabled={!arrows.onNext}
+          onPress={() => arrows.onNext?.()}
         />
       )}
     </View>

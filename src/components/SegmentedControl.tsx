@@ -27,32 +27,45 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   return (
     <View role="radiogroup" collapsable={false} aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            testID={`segment-${option.label}`}
-            role="radio"
-            allowsRapidTaps
-            aria-checked={isSelected}
-            label={option.label}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text
-                variant="label"
-                color={isSelected ? 'text' : 'secondaryText'}
-                maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.label}
+          {...option}
+          isSelected={option.value === value}
+          onSelect={onChange}
+        />
+      ))}
     </View>
+  );
+}
+
+interface SegmentProps<Value> extends Option<Value> {
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+}
+
+function Segment<Value>({ value, label, isSelected, onSelect }: SegmentProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID={`segment-${label}`}
+      role="radio"
+      allowsRapidTaps
+      aria-checked={isSelected}
+      label={label}
+      onPress={() => onSelect(value)}
+      style={styles.target}
+    >
+      <View style={[styles.segment, isSelected && styles.selected]}>
+        <Text
+          variant="label"
+          color={isSelected ? 'text' : 'secondaryText'}
+          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        >
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

@@ -1,8 +1,28 @@
 import { format } from 'date-fns/format';
-import { formatMinuteOfDay, shiftDay, toLocalDate } from './days';
-import type { ClockTime, DayKey, DeviceLocale } from './model';
+import { formatMinuteOfDay, getWeekday, shiftDay, toLocalDate } from './days';
+import type { ClockTime, DayKey, DayRange, DeviceLocale } from './model';
+import { getDayOfMonth, getMonthStart, getYear, isSameYear, type PeriodKind } from './periods';
+import { WEEKDAY_NAMES } from './weekdays';
 
 export type DateLocale = Pick<DeviceLocale, 'isMonthFirst'>;
+/** "Thursday 21 January", "Thu 21 Jan" and "21 Jan". */
+type DateStyle = 'long' | 'medium' | 'short';
+
+// A calendar names 31 dates in one render, and date-fns `format` is slow on Hermes.
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
 
 /** "14:05" or "2:05 PM". */
 export function formatClockTime(
@@ -24,22 +44,43 @@ export function formatDay(dayKey: DayKey, pattern: string): string {
   return format(toLocalDate(dayKey), pattern);
 }
 
-const DATE_PATTERNS = {
-  long: { dayFirst: 'EEEE d MMMM', monthFirst: 'EEEE, MMMM d' },
-  medium: { dayFirst: 'EEE d MMM', monthFirst: 'EEE, MMM d' },
-  short: { dayFirst: 'd MMM', monthFirst: 'MMM d' },
-};
+export function getMonthName(dayKey: DayKey): string {
+  return MONTH_NAMES[Number(dayKey.slice(5, 7)) - 1] ?? '';
+}
+
+/** "Jan" or "Thu". */
+export function abbreviateName(name: string): string {
+  return name.slice(0, 3);
+}
+
+/** "January 2027". */
+export function formatMonth(dayKey: DayKey): string {
+  return `${getMonthName(dayKey)} ${getYear(dayKey)}`;
+}
+
+export function formatDateWithoutYear(
+  dayKey: DayKey,
+  style: DateStyle,
+  { isMonthFirst }: DateLocale,
+): string {
+  const formatName = (name: string): string => (style === 'long' ? name : abbreviateName(name));
+  const month = formatName(getMonthName(dayKey));
+  const day = getDayOfMonth(dayKey);
+  const date = isMonthFirst ? `${month} ${day}` : `${day} ${month}`;
+  if (style === 'short') return date;
+
+  const weekday = formatName(WEEKDAY_NAMES[getWeekday(dayKey)]);
+  return isMonthFirst ? `${weekday}, ${date}` : `${weekday} ${date}`;
+}
 
 /** "Thursday 21 January" or "Thursday, January 21", with the year if it is not the current one. */
 export function formatDate(
   dayKey: DayKey,
-  style: keyof typeof DATE_PATTERNS,
+  style: DateStyle,
   today: DayKey,
-  { isMonthFirst }: DateLocale,
+  locale: DateLocale,
 ): string {
-  const { dayFirst, monthFirst } = DATE_PATTERNS[style];
-  if (isSameYear(dayKey, today)) return formatDay(dayKey, isMonthFirst ? monthFirst : dayFirst);
-  return formatDay(dayKey, isMonthFirst ? `${monthFirst}, yyyy` : `${dayFirst} yyyy`);
+  return formatDateWithoutYear(dayKey, style, locale) + formatYearSuffix(dayKey, today, locale);
 }
 
 /** "Today", "Yesterday" or "21 Jan". */
@@ -54,6 +95,38 @@ export function describeDay(dayKey: DayKey, today: DayKey, locale: DateLocale): 
   return dayKey === shiftDay(today, -1) ? 'yesterday' : formatDate(dayKey, 'medium', today, locale);
 }
 
-export function isSameYear(first: DayKey, second: DayKey): boolean {
-  return first.slice(0, 4) === second.slice(0, 4);
+export function formatPeriodTitle(
+  kind: PeriodKind,
+  range: DayRange,
+  today: DayKey,
+  locale: DateLocale,
+): string {
+  switch (kind) {
+    case 'day':
+      return formatDate(range.firstDay, 'long', today, locale);
+    case 'week':
+      return formatDayRange(range, locale) + formatYearSuffix(range.lastDay, today, locale);
+    case 'month':
+      return formatMonth(range.firstDay);
+    case 'year':
+      return getYear(range.firstDay);
+    case 'all':
+      return `Since ${formatMonth(range.firstDay)}`;
+  }
+}
+
+/** "11 – 17 January" and "28 Dec – 3 Jan", or "January 11 – 17" and "Dec 28 – Jan 3". */
+function formatDayRange({ firstDay, lastDay }: DayRange, locale: DateLocale): string {
+  const ends = [firstDay, lastDay];
+  if (getMonthStart(firstDay) !== getMonthStart(lastDay)) {
+    return ends.map((dayKey) => formatDateWithoutYear(dayKey, 'short', locale)).join(' – ');
+  }
+  const days = ends.map(getDayOfMonth).join(' – ');
+  const month = getMonthName(firstDay);
+  return locale.isMonthFirst ? `${month} ${days}` : `${days} ${month}`;
+}
+
+function formatYearSuffix(dayKey: DayKey, today: DayKey, { isMonthFirst }: DateLocale): string {
+  if (isSameYear(dayKey, today)) return '';
+  return isMonthFirst ? `, ${getYear(dayKey)}` : ` ${getYear(dayKey)}`;
 }

@@ -1,7 +1,8 @@
 import { DISPLAY_RESOLUTION, roundQuantity, toResolutionSteps } from './amounts';
+import { findGoalForDay } from './goals';
 import { EMPTY_INTAKE, getIntakeQuantity, type Intake } from './intake';
-import type { DayKey, DayRange, Unit, Weekday } from './model';
-import { listDays, listMonthStarts } from './periods';
+import type { DayKey, Goal, GoalPeriod, Unit, Weekday } from './model';
+import { getMonthStart } from './periods';
 
 export interface Consumption extends Intake {
   /** The days that have at least one entry. */
@@ -16,8 +17,11 @@ export interface DayTotal extends Intake {
   dayKey: DayKey;
 }
 
-export interface MonthTotal extends PeriodSummary {
-  monthStart: DayKey;
+export type SubtotalUnit = 'day' | 'month';
+
+/** One day or one month of a period. */
+export interface Subtotal extends PeriodSummary {
+  firstDay: DayKey;
 }
 
 export interface HourTotal extends Intake {
@@ -50,21 +54,27 @@ export function getDailyAverage(consumption: Consumption, unit: Unit): number | 
   return roundQuantity(averageSteps * DISPLAY_RESOLUTION[unit], unit);
 }
 
-/** `hourTotals` ascends by hour, so a tie goes to the earliest. */
-export function findBusiestHour(hourTotals: readonly HourTotal[]): number | null {
-  const maxMl = Math.max(...hourTotals.map(({ totalMl }) => totalMl));
-  return hourTotals.find(({ totalMl }) => totalMl === maxMl)?.hour ?? null;
+/** The goal with which the month ends. */
+export function findGoalForMonth(goals: readonly GoalPeriod[], monthStart: DayKey): Goal {
+  const lastChange = goals.findLast(
+    ({ effectiveFrom }) => getMonthStart(effectiveFrom) === monthStart,
+  );
+  return lastChange ?? findGoalForDay(goals, monthStart);
 }
 
-/** One total for each day of `range`, with 0 for the days that `totals` lacks. */
-export function fillMissingDays(totals: readonly DayTotal[], range: DayRange): DayTotal[] {
-  const totalsByDay = new Map(totals.map((total) => [total.dayKey, total]));
-  return listDays(range).map((dayKey) => totalsByDay.get(dayKey) ?? { ...EMPTY_INTAKE, dayKey });
+/** Compares the totals as displayed. `hourTotals` ascends by hour, so a tie goes to the earliest. */
+export function findBusiestHour(hourTotals: readonly HourTotal[], unit: Unit): number | null {
+  const quantities = hourTotals.map((total) => getIntakeQuantity(total, unit));
+  return hourTotals[quantities.indexOf(Math.max(...quantities))]?.hour ?? null;
 }
 
-export function fillMissingMonths(totals: readonly MonthTotal[], range: DayRange): MonthTotal[] {
-  const totalsByMonth = new Map(totals.map((total) => [total.monthStart, total]));
-  return listMonthStarts(range).map(
-    (monthStart) => totalsByMonth.get(monthStart) ?? { ...EMPTY_SUMMARY, monthStart },
+/** One subtotal for each of `firstDays`, which is empty if `subtotals` lacks it. */
+export function fillSubtotals(
+  subtotals: readonly Subtotal[],
+  firstDays: readonly DayKey[],
+): Subtotal[] {
+  const subtotalsByDay = new Map(subtotals.map((subtotal) => [subtotal.firstDay, subtotal]));
+  return firstDays.map(
+    (firstDay) => subtotalsByDay.get(firstDay) ?? { ...EMPTY_SUMMARY, firstDay },
   );
 }

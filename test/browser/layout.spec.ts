@@ -7,6 +7,7 @@ function listOverflowingElements(page) {
   return page.locator('[dir], [role], input').evaluateAll((elements) =>
     elements
       .filter((element) => element.checkVisibility() && element.ariaHidden !== 'true')
+      .filter((element) => !element.parentElement.closest('[data-testid=scrolling-plot]'))
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
         const isTextCut =

@@ -2,8 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { AMERICAN_LOCALE, BRITISH_LOCALE } from '../standIns/testDevice';
 import { setNow } from '../support/clock';
 import { buildEntry } from '../support/records';
-import { launchApp } from './support/app';
-import { chooseOption, pickDate, pressButton, submitForm, swipeLeft } from './support/interactions';
+import { launchApp, openLink } from './support/app';
+import {
+  chooseOption,
+  openTab,
+  pickDate,
+  pressButton,
+  submitForm,
+  swipeLeft,
+} from './support/interactions';
 import {
   getButton,
   getOption,
@@ -99,10 +106,16 @@ test('Month lists the days up to today, latest first', async () => {
   const rows = listNamesByTestId('total-row');
   expect(rows).toHaveLength(21);
   expect(rows.slice(0, 3)).toEqual([
-    'Thursday 21, 0 ml, 0% of goal',
-    'Wednesday 20, 500 ml, 25% of goal',
-    'Tuesday 19, 2000 ml, goal met',
+    'Thursday 21 January, 0 ml, 0% of goal',
+    'Wednesday 20 January, 500 ml, 25% of goal',
+    'Tuesday 19 January, 2000 ml, goal met',
   ]);
+});
+
+test('Month writes its dates as the region does', async () => {
+  await openHistory({ locale: AMERICAN_LOCALE });
+  await chooseOption('Month');
+  expect(getButton(/^Wednesday, January 20, 500 ml/)).toHaveTextContent(/^Wed, Jan 20/);
 });
 
 test('Year lists twelve totals', async () => {
@@ -146,6 +159,15 @@ describe('paging', () => {
     expect(getButton('Previous month')).toBeDisabled();
   });
 
+  test('returns to the 31st through a shorter month', async () => {
+    setNow('2027-04-10T12:00+02:00');
+    await openHistory({ path: '/history?day=2027-03-31' });
+    await pressButton('Previous month');
+    expect(queryHeading('Sunday 28 February')).toBeOnTheScreen();
+    await pressButton('Next month');
+    expect(queryHeading('Wednesday 31 March')).toBeOnTheScreen();
+  });
+
   test('one tap returns to today', async () => {
     await openHistory();
     await pressButton('Previous month');
@@ -153,4 +175,83 @@ describe('paging', () => {
     expect(queryHeading('Thursday 21 January')).toBeOnTheScreen();
     expect(queryButton('Back to today')).toBeNull();
   });
+});
+
+describe('an entry from a wrong clock', () => {
+  const openWithEntryOn = (dayKey) =>
+    openHistory({ entries: [buildEntry(330, `${dayKey}T01:00:00.000+01:00`), ...ENTRIES] });
+
+  async function openEntryFrom1970() {
+    await openWithEntryOn('1970-01-01');
+    await chooseOption('Year');
+    await pressButton('Previous year');
+    await pressButton('Previous year');
+    await pressButton('January, 330 ml');
+    await pressButton(/^Thursday 1 January/);
+  }
+
+  test('in 1970 can be corrected without paging through the empty years', async () => {
+    await openEntryFrom1970();
+    await pressButton('330 ml, 01:00');
+    await pickDate('Date', '2027-01-18');
+    await submitForm();
+    expect(getCalendarCell('2027-01-18')).toHaveAccessibleName(/330 ml/);
+  });
+
+  test('in 1970 comes back into view when its deletion is undone', async () => {
+    await openEntryFrom1970();
+    await swipeLeft(getButton('330 ml, 01:00'));
+    await pressButton('Undo');
+    expect(listEntryRows()).toEqual(['330 ml, 01:00']);
+  });
+
+  test('in 2099 is one page after today', async () => {
+    await openWithEntryOn('2099-06-07');
+    await pressButton('Next month');
+    expect(listEntryRows()).toEqual(['330 ml, 01:00']);
+  });
+});
+
+describe('opening a day from outside', () => {
+  async function openWednesdayFromToday() {
+    await openTab('Today');
+    await pressButton(/^Wednesday, 500 ml/);
+  }
+
+  test('the week strip shows the entries of its day, whichever view was open', async () => {
+    await openHistory();
+    await chooseOption('Year');
+    await openWednesdayFromToday();
+    expect(listEntryRows()).toEqual(['500 ml, 14:30']);
+  });
+
+  test('the same day opens a second time', async () => {
+    await launchApp({ entries: ENTRIES });
+    await openWednesdayFromToday();
+    await pressButton('Previous month');
+    await openWednesdayFromToday();
+    expect(queryHeading('Wednesday 20 January')).toBeOnTheScreen();
+  });
+
+  test('the tab does not open that day again', async () => {
+    await openHistory({ path: '/history?day=2027-01-20' });
+    await pressButton(/^Tuesday 19 January/);
+    await openTab('Today');
+    await openTab('History');
+    expect(queryHeading('Tuesday 19 January')).toBeOnTheScreen();
+  });
+
+  test('a link opens a day while the app is running', async () => {
+    await openHistory();
+    await openLink('/history?day=2026-12-24');
+    expect(listEntryRows()).toEqual(['800 ml, 10:00']);
+  });
+
+  test.each(['soon', '2026-02-30', '2027-01-22', '0001-01-01', '2027-01-19&day=2027-01-20'])(
+    'a link with day=%s shows today',
+    async (day) => {
+      await openHistory({ path: `/history?day=${day}` });
+      expect(queryHeading('Thursday 21 January')).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { AMERICAN_LOCALE } from '../standIns/testDevice';
 import { buildEntry, buildFixedReminder } from '../support/records';
-import { launchApp, pressNextNotification } from './support/app';
+import { launchApp, pressNextNotification, resumeApp } from './support/app';
 import { chooseOption, flushUpdates, openTab, pressButton } from './support/interactions';
-import { queryHeading } from './support/queries';
+import { getButton, queryHeading } from './support/queries';
 
 describe.each([
   ['History', 'day-total'],
@@ -63,6 +65,7 @@ describe('while the previous week is loading', () => {
     const { repository } = await launchApp({
       path: '/stats',
       entries: [
+        buildEntry(900, '2026-12-29T09:00:00.000+01:00'),
         buildEntry(700, '2027-01-14T09:00:00.000+01:00'),
         buildEntry(300, '2027-01-21T09:00:00.000+01:00'),
       ],
@@ -77,11 +80,40 @@ describe('while the previous week is loading', () => {
     expect(screen.getByTestId('stat-total')).toHaveTextContent('300 ml');
   });
 
+  test('each further tap on an arrow counts', async () => {
+    await pressButton('Previous week');
+    expect(queryHeading('4 – 10 January')).toBeOnTheScreen();
+  });
+
+  test('the opposite arrow is already enabled', () => {
+    expect(getButton('Next week')).toBeEnabled();
+  });
+
   test('its late result does not replace a newer period', async () => {
     await chooseOption('Month');
     resolveSlowRead([]);
     await flushUpdates();
     expect(queryHeading('January 2027')).toBeOnTheScreen();
     expect(screen.getByTestId('stat-total')).toHaveTextContent('1000 ml');
+  });
+});
+
+describe('a screen reader', () => {
+  const entries = [buildEntry(700, '2027-01-14T09:00:00.000+01:00')];
+  const listAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+  test('hears the title of the period that an arrow opens', async () => {
+    await launchApp({ path: '/stats', entries });
+    await pressButton('Previous week');
+    expect(listAnnouncements()).toEqual(['11 – 17 January']);
+  });
+
+  test('hears nothing when the title of a hidden tab changes', async () => {
+    const app = await launchApp({ path: '/stats', entries });
+    await openTab('Today');
+    app.device.getLocale.mockReturnValue(AMERICAN_LOCALE);
+    await resumeApp(app);
+    expect(screen.getByText(/^January \d+ – /, { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(listAnnouncements()).toEqual([]);
   });
 });

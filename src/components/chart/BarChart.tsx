@@ -1,104 +1,97 @@
-import { type ReactNode, useRef, useState } from 'react';
-import {
-  type StyleProp,
-  StyleSheet,
-  type TextStyle,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import {
-  CARD_PADDING,
-  GRID_MAX_FONT_SCALE,
-  MAX_CONTENT_WIDTH,
-  PAGE_PADDING,
-  SPACING,
-} from '@/theme/metrics';
-import { Text } from '../Text';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CARD_PADDING, MAX_CONTENT_WIDTH, PAGE_PADDING, SPACING } from '@/theme/metrics';
+import type { BarAction } from './BarTargets';
 import {
   type Bar,
-  chooseAxisLabels,
   formatAxisTick,
+  getScrollingSlotWidth,
   getValueY,
   listAxisTicks,
 } from './chartGeometry';
-import { ChartPlot } from './ChartPlot';
+import { ChartHeader } from './ChartHeader';
+import { ChartLabel } from './ChartLabel';
+import { Plot } from './Plot';
+import { ScrollingPlot } from './ScrollingPlot';
 
 const VALUE_AXIS_WIDTH = 40;
-const LABEL_BOX_WIDTH = 72;
-const LABEL_BOX_HEIGHT = 20;
-const LABEL_CHARACTER_WIDTH = 7.2;
+const AXIS_LINE_HEIGHT = 22;
 
-interface BarChartProps {
+export interface ChartContent {
   bars: readonly Bar[];
-  plotHeight: number;
-  /** Shown above the chart until a bar is touched. */
-  captions: readonly string[];
+  caption: string;
+  /** Names the target line in the legend. */
+  targetLabel?: string;
 }
 
-/** A bar chart as wide as a card's content. Touching or dragging over it reads out a bar. */
-export function BarChart({ bars, plotHeight, captions }: BarChartProps): ReactNode {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const plotPageX = useRef(0);
+interface BarChartProps extends ChartContent {
+  title?: string;
+  plotHeight: number;
+  /** Many bars then scroll instead of getting narrower. */
+  canScroll?: boolean;
+  /** Opens what the selected bar stands for. */
+  action?: BarAction;
+}
+
+/** A bar chart as wide as a card's content. A tap or a drag selects a bar, and a second tap clears it. */
+export function BarChart({
+  bars,
+  title,
+  caption,
+  targetLabel,
+  plotHeight,
+  canScroll,
+  action,
+}: BarChartProps): ReactNode {
+  const { width: windowWidth } = useWindowDimensions();
+  // By name, so that the selection never passes to another period's bar at the same index.
+  const [selectedName, setSelectedName] = useState<string | null>(null);
 
   // Computed rather than measured, so the chart appears in the same frame as its figures.
   const cardWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING);
-  const slotWidth = (cardWidth - VALUE_AXIS_WIDTH) / bars.length;
+  const plotWidth = cardWidth - VALUE_AXIS_WIDTH;
+  const scrollingSlotWidth = canScroll ? getScrollingSlotWidth(bars.length, plotWidth) : null;
   const ticks = listAxisTicks(
-    Math.max(...bars.flatMap(({ value, target = 0 }) => [value, target])),
+    Math.max(...bars.map(({ value, target }) => Math.max(value, target ?? 0))),
   );
-  const scale = { slotWidth, height: plotHeight, maxValue: Math.max(...ticks) };
-  const characterWidth = LABEL_CHARACTER_WIDTH * Math.min(fontScale, GRID_MAX_FONT_SCALE);
-  const selectedBar = selectedIndex === null ? undefined : bars[selectedIndex];
+  const scale = {
+    slotWidth: scrollingSlotWidth ?? plotWidth / bars.length,
+    height: plotHeight,
+    maxValue: Math.max(...ticks),
+  };
+  const axisLineCount = bars.some(({ groupLabel }) => groupLabel) ? 2 : 1;
 
-  function selectBarAt(pageX: number): void {
-    const index = Math.floor((pageX - plotPageX.current) / slotWidth);
-    setSelectedIndex(Math.min(Math.max(index, 0), bars.length - 1));
-  }
+  const plotProps = {
+    bars,
+    ticks,
+    scale,
+    selectedName,
+    action,
+    onTap: ({ name }: Bar) => setSelectedName(name === selectedName ? null : name),
+  };
 
   return (
     <View style={styles.chart}>
-      <View style={styles.header}>
-        {selectedBar ? (
-          <Text testID="chart-readout" variant="label">
-            {selectedBar.description}
-          </Text>
+      <ChartHeader
+        title={title}
+        caption={caption}
+        targetLabel={targetLabel}
+        hasBarInProgress={bars.some(({ variant, value }) => variant === 'inProgress' && value > 0)}
+        selectedBar={bars.find(({ name }) => name === selectedName)}
+        action={action}
+      />
+      <View style={[styles.body, { height: plotHeight + axisLineCount * AXIS_LINE_HEIGHT }]}>
+        {scrollingSlotWidth === null ? (
+          <Plot {...plotProps} onDrag={({ name }) => setSelectedName(name)} />
         ) : (
-          captions.map((caption) => (
-            <Text key={caption} variant="caption" color="secondaryText">
-              {caption}
-            </Text>
-          ))
+          <ScrollingPlot {...plotProps} visibleWidth={plotWidth} />
         )}
-      </View>
-      <View style={styles.plot}>
-        <ChartPlot bars={bars} ticks={ticks} scale={scale} selectedIndex={selectedIndex} />
-        <View aria-hidden style={styles.overlay}>
-          {ticks.map((tick) => (
-            <AxisText
-              key={tick}
+        <View aria-hidden style={styles.valueAxis}>
+          {ticks.map((tick, index) => (
+            <ChartLabel
+              key={index}
               text={formatAxisTick(tick, scale.maxValue)}
               style={[styles.tick, { top: getValueY(tick, scale) }]}
-            />
-          ))}
-          {chooseAxisLabels(bars, slotWidth, characterWidth).map(({ text, centerX }) => (
-            <AxisText key={centerX} text={text} style={[styles.label, { left: centerX }]} />
-          ))}
-        </View>
-        <View style={styles.overlay}>
-          {bars.map(({ description }, index) => (
-            <View
-              key={index}
-              accessible
-              role="img"
-              aria-label={description}
-              onStartShouldSetResponder={() => true}
-              onResponderGrant={({ nativeEvent }) => {
-                plotPageX.current = nativeEvent.pageX - nativeEvent.locationX - index * slotWidth;
-                setSelectedIndex(index);
-              }}
-              onResponderMove={({ nativeEvent }) => selectBarAt(nativeEvent.pageX)}
-              style={styles.slot}
             />
           ))}
         </View>
@@ -107,43 +100,9 @@ export function BarChart({ bars, plotHeight, captions }: BarChartProps): ReactNo
   );
 }
 
-function AxisText({ text, style }: { text: string; style: StyleProp<TextStyle> }): ReactNode {
-  return (
-    <Text
-      variant="finePrint"
-      color="secondaryText"
-      maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-      style={style}
-    >
-      {text}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
-  chart: { gap: SPACING.lg },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  plot: { marginRight: VALUE_AXIS_WIDTH, marginBottom: LABEL_BOX_HEIGHT },
-  overlay: { position: 'absolute', inset: 0, flexDirection: 'row' },
-  slot: { flex: 1 },
-  tick: {
-    position: 'absolute',
-    left: '100%',
-    width: VALUE_AXIS_WIDTH,
-    marginTop: -7,
-    textAlign: 'right',
-  },
-  label: {
-    position: 'absolute',
-    top: '100%',
-    width: LABEL_BOX_WIDTH,
-    marginTop: 6,
-    marginLeft: -LABEL_BOX_WIDTH / 2,
-    textAlign: 'center',
-  },
+  chart: { gap: SPACING.md },
+  body: { flexDirection: 'row' },
+  valueAxis: { width: VALUE_AXIS_WIDTH },
+  tick: { position: 'absolute', right: 0, marginTop: -7 },
 });

@@ -2,13 +2,26 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import type { DayKey } from '@/domain/model';
+import { containsDay, getPeriodRange, type PeriodKind } from '@/domain/periods';
+import type { PeriodRequest } from '@/queries/periods';
 import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 
-export function TodayButton({ onPress }: { onPress: () => void }): ReactNode {
+interface TodayButtonProps {
+  request: PeriodRequest<PeriodKind>;
+  onSelectDay: (dayKey: DayKey) => void;
+}
+
+/** Shown while the selected period does not contain today. */
+export function TodayButton({ request, onSelectDay }: TodayButtonProps): ReactNode {
   const styles = useStyles();
+  const { kind, selectedDay, today, weekStart } = request;
+  if (kind === 'all' || containsDay(getPeriodRange(kind, selectedDay, weekStart), today)) {
+    return null;
+  }
   return (
-    <Touchable label="Back to today" onPress={onPress} style={styles.button}>
+    <Touchable label="Back to today" onPress={() => onSelectDay(today)} style={styles.button}>
       <Icon name="return-up-back" size={18} color="accent" />
       <Text variant="label" color="accent" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
         Today
@@ -23,7 +36,7 @@ const useStyles = createStyleHook((palette) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.card,
   },

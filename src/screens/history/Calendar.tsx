@@ -2,28 +2,45 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/domain/dateFormat';
-import { toLocalDate } from '@/domain/days';
+import { getWeekday } from '@/domain/days';
 import type { DayKey } from '@/domain/model';
 import { describeProgress } from '@/domain/progress';
 import { listWeekdays, shiftWeekday, WEEKDAY_NAMES } from '@/domain/weekdays';
 import { useDisplayFormat } from '@/store/hooks';
-import type { HistoryReport } from '@/queries/reports';
 import { GRID_MAX_FONT_SCALE, SPACING } from '@/theme/metrics';
-import { useDayProgress } from '@/features/reports/useDayProgress';
-import { CalendarCell, COLUMN_WIDTH } from './CalendarCell';
+import { CalendarCell, COLUMN_PERCENT, DisabledCalendarCell } from './CalendarCell';
 import { CalendarLegend } from './CalendarLegend';
-import { isSelectable } from './selectable';
+import { canOpenSubtotal, type HistoryViewProps } from './historyView';
+import { useDayProgress } from './useDayProgress';
 
-interface CalendarProps {
-  report: HistoryReport;
-  onSelect: (dayKey: DayKey) => void;
-}
-
-export function Calendar({ report, onSelect }: CalendarProps): ReactNode {
+export function Calendar({ report, onOpen }: HistoryViewProps): ReactNode {
   const format = useDisplayFormat();
   const getProgress = useDayProgress();
-  const { days, range, selectedDay, today, weekStart } = report;
-  const leadingBlankCount = shiftWeekday(toLocalDate(range.firstDay).getDay(), -weekStart);
+  const { subtotals, range, selectedDay, today, weekStart } = report;
+  const blankColumnCount = shiftWeekday(getWeekday(range.firstDay), -weekStart);
+  const openDay = (dayKey: DayKey): void => onOpen('day', dayKey);
+
+  // Keyed by index, so that paging updates the cells instead of remounting them.
+  const cells = subtotals.map((day, index) => {
+    const dayKey = day.firstDay;
+    const date = formatDate(dayKey, 'long', today, format);
+    if (!canOpenSubtotal(day, today)) {
+      return <DisabledCalendarCell key={index} dayKey={dayKey} label={date} />;
+    }
+    const progress = getProgress(dayKey, day);
+    const isToday = dayKey === today;
+    return (
+      <CalendarCell
+        key={index}
+        dayKey={dayKey}
+        label={`${date}${isToday ? ', today' : ''}, ${describeProgress(progress, format)}`}
+        fraction={progress.fraction}
+        isToday={isToday}
+        isSelected={dayKey === selectedDay}
+        onSelect={openDay}
+      />
+    );
+  });
 
   return (
     <>
@@ -36,32 +53,13 @@ export function Calendar({ report, onSelect }: CalendarProps): ReactNode {
             color="secondaryText"
             isCentered
             maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-            style={styles.column}
+            style={styles.weekday}
           >
             {WEEKDAY_NAMES[weekday].charAt(0)}
           </Text>
         ))}
-        {Array.from({ length: leadingBlankCount }, (_, index) => (
-          <View key={index} style={styles.column} />
-        ))}
-        {days.map((day, index) => {
-          const progress = getProgress(day);
-          const isToday = day.dayKey === today;
-          const dayName = `${formatDate(day.dayKey, 'long', today, format)}${isToday ? ', today' : ''}`;
-          return (
-            // Keyed by position, so paging updates the cells instead of remounting them.
-            <CalendarCell
-              key={index}
-              dayKey={day.dayKey}
-              label={`${dayName}, ${describeProgress(progress, format)}`}
-              fraction={progress.fraction}
-              isToday={isToday}
-              isSelected={day.dayKey === selectedDay}
-              disabled={!isSelectable(day.dayKey, day.totalMl, today)}
-              onSelect={onSelect}
-            />
-          );
-        })}
+        <View style={{ width: `${blankColumnCount * COLUMN_PERCENT}%` }} />
+        {cells}
       </View>
       <CalendarLegend />
     </>
@@ -69,6 +67,6 @@ export function Calendar({ report, onSelect }: CalendarProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
-  column: { width: COLUMN_WIDTH, marginBottom: SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 5, marginHorizontal: -SPACING.sm },
+  weekday: { width: `${COLUMN_PERCENT}%` },
 });

@@ -1,24 +1,36 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { DayKey } from '@/domain/model';
-import { GRID_HIT_SLOP, GRID_MAX_FONT_SCALE, RADIUS } from '@/theme/metrics';
+import { getDayOfMonth } from '@/domain/periods';
+import {
+  GRID_HIT_SLOP,
+  GRID_MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+} from '@/theme/metrics';
 import { getProgressTint } from '@/theme/palettes';
 import { createStyleHook, usePalette } from '@/theme/styles';
+import { GoalTick } from './GoalTick';
 
 /** Slightly under a seventh, so that rounding never wraps the last column. */
-export const COLUMN_WIDTH = '14.28%';
+export const COLUMN_PERCENT = 14.28;
+const CELL_MARGIN_PERCENT = 0.8;
+const SELECTION_OFFSET = 3.5;
 
-interface CalendarCellProps {
+interface DateProps {
   dayKey: DayKey;
+  /** The accessible name. */
   label: string;
+}
+
+interface CalendarCellProps extends DateProps {
   /** The fraction of the day's goal. 1 means that it was met. */
   fraction: number;
   isToday: boolean;
   isSelected: boolean;
-  disabled: boolean;
   onSelect: (dayKey: DayKey) => void;
 }
 
@@ -28,7 +40,6 @@ export function CalendarCell({
   fraction,
   isToday,
   isSelected,
-  disabled,
   onSelect,
 }: CalendarCellProps): ReactNode {
   const styles = useStyles();
@@ -38,50 +49,70 @@ export function CalendarCell({
     <Touchable
       testID={`calendar-${dayKey}`}
       label={isSelected ? `${label}, selected` : label}
-      disabled={disabled}
       hitSlop={GRID_HIT_SLOP}
       onPress={() => onSelect(dayKey)}
-      style={[styles.target, isSelected && styles.selected]}
+      style={[styles.cell, { backgroundColor }]}
     >
-      <View style={[styles.cell, { backgroundColor }]}>
-        <Text
-          variant="label"
-          color={isMet ? 'onAccent' : 'text'}
-          maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-        >
-          {Number(dayKey.slice(8))}
-        </Text>
-        {isMet && <Icon name="checkmark-sharp" size={13} color="onAccent" />}
-      </View>
-      {isToday && <View style={styles.todayMarker} />}
+      {isSelected && <View style={styles.selection} />}
+      <Text
+        variant="label"
+        color={isMet ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+        style={isToday && styles.today}
+      >
+        {getDayOfMonth(dayKey)}
+      </Text>
+      {isMet && <GoalTick />}
     </Touchable>
   );
 }
 
+export function DisabledCalendarCell({ dayKey, label }: DateProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Text
+      testID={`calendar-${dayKey}`}
+      role="button"
+      aria-label={label}
+      aria-disabled
+      variant="label"
+      maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+      style={styles.disabledCell}
+    >
+      {getDayOfMonth(dayKey)}
+    </Text>
+  );
+}
+
 const useStyles = createStyleHook((palette) => ({
-  target: {
-    width: COLUMN_WIDTH,
-    padding: 1,
-    borderRadius: RADIUS.iconTile + 3,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  selected: { borderColor: palette.text },
   cell: {
-    height: 42,
+    width: `${COLUMN_PERCENT - 2 * CELL_MARGIN_PERCENT}%`,
+    height: MIN_TOUCH_SIZE,
+    marginHorizontal: `${CELL_MARGIN_PERCENT}%`,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
     borderRadius: RADIUS.iconTile,
   },
-  todayMarker: {
+  disabledCell: {
+    width: `${COLUMN_PERCENT}%`,
+    paddingVertical: SPACING.md,
+    textAlign: 'center',
+    opacity: 0.4,
+  },
+  selection: {
     position: 'absolute',
-    top: -3,
-    right: -3,
-    width: 13,
-    height: 13,
-    borderRadius: RADIUS.pill,
+    inset: -SELECTION_OFFSET,
+    borderRadius: RADIUS.iconTile + SELECTION_OFFSET,
     borderWidth: 2,
-    borderColor: palette.card,
+    borderColor: palette.text,
+  },
+  today: {
+    minWidth: 26,
+    overflow: 'hidden',
+    borderRadius: 10,
+    textAlign: 'center',
+    color: palette.card,
     backgroundColor: palette.text,
   },
 }));

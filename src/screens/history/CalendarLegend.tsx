@@ -1,63 +1,47 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { Legend, LegendItem } from '@/components/chart/Legend';
+import { RADIUS } from '@/theme/metrics';
 import { getProgressTint } from '@/theme/palettes';
 import { createStyleHook, usePalette } from '@/theme/styles';
+import { GoalTick } from './GoalTick';
 
 const SAMPLE_FRACTIONS = [0.15, 0.5, 0.9];
 
 export function CalendarLegend(): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
-  const renderItem = (text: string, symbol: ReactNode): ReactNode => (
-    <View style={styles.item}>
-      {symbol}
-      <Text variant="finePrint" color="secondaryText" style={styles.text}>
-        {text}
-      </Text>
-    </View>
-  );
-
   return (
-    <View aria-hidden style={styles.legend}>
-      {renderItem(
-        '1–99%',
-        SAMPLE_FRACTIONS.map((fraction) => (
+    <Legend aria-hidden style={styles.legend}>
+      <LegendItem text="1–99%">
+        {SAMPLE_FRACTIONS.map((fraction) => (
           <View
             key={fraction}
             style={[styles.swatch, { backgroundColor: getProgressTint(palette, fraction) }]}
           />
-        )),
-      )}
-      {renderItem(
-        'Goal met',
+        ))}
+      </LegendItem>
+      <LegendItem text="Goal met">
         <View style={styles.swatch}>
-          <Icon name="checkmark-sharp" size={11} color="onAccent" />
-        </View>,
-      )}
-      {renderItem('Today', <View style={styles.todayMarker} />)}
-    </View>
+          <GoalTick />
+        </View>
+      </LegendItem>
+      <LegendItem text="Today">
+        <View style={styles.today} />
+      </LegendItem>
+    </Legend>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: SPACING.lg,
-  },
-  item: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  text: { marginStart: SPACING.xs },
+  legend: { justifyContent: 'center' },
   swatch: {
-    width: 14,
-    height: 14,
+    width: 15,
+    height: 15,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 5,
     backgroundColor: palette.accent,
   },
-  todayMarker: { width: 9, height: 9, borderRadius: RADIUS.pill, backgroundColor: palette.text },
+  today: { width: 15, height: 11, borderRadius: RADIUS.pill, backgroundColor: palette.text },
 }));

@@ -1,75 +1,93 @@
-import { type ReactNode, useRef } from 'react';
-import { type FlatList, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Pager } from '@/components/Pager';
+import { formatPeriodTitle } from '@/domain/dateFormat';
 import { EARLIEST_DAY } from '@/domain/days';
-import type { DayKey, WaterEntry } from '@/domain/model';
-import { formatPeriodTitle } from '@/domain/periods';
+import type { DayKey } from '@/domain/model';
 import { EntryListPage } from '@/features/entries/EntryListPage';
-import { getHistoryPageUnit, type HistoryKind, readHistoryReport } from '@/queries/reports';
-import { NO_RECORDS_MESSAGE, ReportHeader } from '@/features/reports/ReportHeader';
-import { usePeriodSelection } from '@/features/reports/usePeriodSelection';
-import { useReport } from '@/queries/useReport';
+import { NO_RECORDS_MESSAGE } from '@/features/reports/messages';
+import { PeriodPicker } from '@/features/reports/PeriodPicker';
+import { ReadFailureBanner } from '@/features/reports/ReadFailureBanner';
+import { type PeriodReportOptions, usePeriodReport } from '@/features/reports/usePeriodReport';
+import {
+  getHistoryPageUnit,
+  type HistoryKind,
+  type HistoryReport,
+  readHistoryReport,
+} from '@/queries/history';
+import { readOverview } from '@/queries/periods';
 import { useDisplayFormat } from '@/store/hooks';
 import { SPACING } from '@/theme/metrics';
 import { Calendar } from './Calendar';
-import { DayEntries } from './DayEntries';
+import { DayHeading } from './DayHeading';
+import { HistoryTitleBar, TITLE_BAR_HEIGHT } from './HistoryTitleBar';
 import { MonthDays } from './MonthDays';
+import { useLinkedPeriod } from './useLinkedPeriod';
+import { useScrollToPeriod } from './useScrollToPeriod';
 import { YearMonths } from './YearMonths';
 
 const KINDS: readonly HistoryKind[] = ['day', 'month', 'year'];
 
+const REPORT_OPTIONS: PeriodReportOptions<HistoryKind, HistoryReport> = {
+  readOverview,
+  readReport: readHistoryReport,
+  initialKind: 'day',
+  getPageUnit: getHistoryPageUnit,
+  // Entries can be added to the days before the first one.
+  getEarliestDay: (firstDay) => (firstDay < EARLIEST_DAY ? firstDay : EARLIEST_DAY),
+};
+
 export function HistoryScreen(): ReactNode {
-  const listRef = useRef<FlatList<WaterEntry>>(null);
   const format = useDisplayFormat();
-  const selection = usePeriodSelection<HistoryKind>('day');
-  const { selectKind, selectDay, createArrows } = selection;
-  const { report, hasFailed, reloadReport } = useReport(readHistoryReport, selection.request);
+  const { request, report, hasFailed, arrows, selectKind, selectDay, reloadReport } =
+    usePeriodReport(REPORT_OPTIONS);
+  const { listRef, headerRef, scrollToPeriod } = useScrollToPeriod(report);
 
   function openPeriod(kind: HistoryKind, dayKey: DayKey): void {
     selectKind(kind);
     selectDay(dayKey);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    scrollToPeriod({ kind, selectedDay: dayKey });
   }
 
+  useLinkedPeriod(openPeriod);
+
   return (
-    <EntryListPage
-      listRef={listRef}
-      entries={report?.entries ?? []}
-      emptyMessage={report?.kind === 'day' ? NO_RECORDS_MESSAGE : null}
-      header={
-        <View style={styles.header}>
-          <ReportHeader
-            title="History"
-            kinds={KINDS}
-            selection={selection}
-            hasFailed={hasFailed}
-            onRetry={reloadReport}
-          />
-          {report && (
-            <Card>
-              <Pager
-                title={formatPeriodTitle(
-                  getHistoryPageUnit(report.kind),
-                  report.range,
-                  report.today,
-                  format,
-                )}
-                arrows={createArrows(getHistoryPageUnit(report.kind), report.range, {
-                  firstDay: EARLIEST_DAY,
-                  lastDay: report.recordedRange.lastDay,
-                })}
-              />
-              {report.kind === 'day' && <Calendar report={report} onSelect={selectDay} />}
-              {report.kind === 'month' && <MonthDays report={report} onOpen={openPeriod} />}
-              {report.kind === 'year' && <YearMonths report={report} onOpen={openPeriod} />}
-            </Card>
-          )}
-          {report?.kind === 'day' && <DayEntries key={report.selectedDay} report={report} />}
-        </View>
-      }
-    />
+    <View style={styles.screen}>
+      <HistoryTitleBar request={request} onSelectDay={selectDay} />
+      <EntryListPage
+        listRef={listRef}
+        entries={report?.entries ?? []}
+        emptyMessage={report?.kind === 'day' ? NO_RECORDS_MESSAGE : null}
+        header={
+          <View ref={headerRef} collapsable={false} style={styles.header}>
+            <PeriodPicker kinds={KINDS} value={request.kind} onChange={selectKind} />
+            {hasFailed && <ReadFailureBanner onRetry={reloadReport} />}
+            {report && (
+              <Card>
+                <Pager
+                  title={formatPeriodTitle(
+                    getHistoryPageUnit(report.kind),
+                    report.range,
+                    report.today,
+                    format,
+                  )}
+                  arrows={arrows}
+                />
+                {report.kind === 'day' && <Calendar report={report} onOpen={openPeriod} />}
+                {report.kind === 'month' && <MonthDays report={report} onOpen={openPeriod} />}
+                {report.kind === 'year' && <YearMonths report={report} onOpen={openPeriod} />}
+              </Card>
+            )}
+            {report?.kind === 'day' && <DayHeading report={report} />}
+          </View>
+        }
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.lg, marginBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { gap: SPACING.lg, paddingTop: TITLE_BAR_HEIGHT + SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -5,16 +5,9 @@ import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { DayKey } from '@/domain/model';
-import type { HistoryKind, HistoryReport } from '@/queries/reports';
+import { NO_RECORDS_MESSAGE } from '@/features/reports/messages';
 import { SPACING } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palettes';
-import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportHeader';
-
-export interface TotalListProps {
-  report: HistoryReport;
-  onOpen: (kind: HistoryKind, dayKey: DayKey) => void;
-}
 
 interface TotalRow {
   title: string;

@@ -1,60 +1,68 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '@/components/chart/BarChart';
 import type { Bar } from '@/components/chart/chartGeometry';
 import { EmptyState } from '@/components/EmptyState';
-import { formatQuantity, UNIT_LABELS } from '@/domain/amounts';
-import { useDisplayFormat } from '@/store/hooks';
-import type { StatsReport } from '@/queries/reports';
-import { NO_RECORDS_MESSAGE } from '@/features/reports/ReportHeader';
-import { useDayProgress } from '@/features/reports/useDayProgress';
-import { createDayBars, createHourBars, createMonthBars, getChartKey } from './bars';
+import { type Option, SegmentedControl } from '@/components/SegmentedControl';
+import { NO_RECORDS_MESSAGE } from '@/features/reports/messages';
+import type { StatsReport } from '@/queries/stats';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
+import { createPeriodChart, type MonthMeasure } from './chartContents';
 
 const PLOT_HEIGHT = 140;
-/** The plot with its caption and axis, so that an empty period takes the same space. */
-const CHART_HEIGHT = PLOT_HEIGHT + 58;
+/** The plot with its header and axis, so that an empty period takes the same space. */
+const CHART_HEIGHT = PLOT_HEIGHT + 74;
+
+const MEASURE_OPTIONS: readonly Option<MonthMeasure>[] = [
+  { value: 'total', label: 'Total' },
+  { value: 'average', label: 'Daily average' },
+];
 
 export function PeriodChart({ report }: { report: StatsReport }): ReactNode {
   const format = useDisplayFormat();
-  const getProgress = useDayProgress();
-  const unitLabel = UNIT_LABELS[format.unit];
+  const goals = useAppState((state) => state.goals);
+  const [measure, setMeasure] = useState<MonthMeasure>('total');
+  const { kind, subtotals, summary } = report;
 
-  /** "2000", or "1800–2000" if the goal changed during the period. */
-  function describeGoals(): string {
-    const goals = report.days.map((day) => getProgress(day).goalQuantity);
-    const extremes = new Set([Math.min(...goals), Math.max(...goals)]);
-    return [...extremes].map((goal) => formatQuantity(goal, format)).join('–');
-  }
-
-  function createChartContent(): { bars: Bar[]; captions: string[] } {
-    switch (report.kind) {
-      case 'day':
-        return { bars: createHourBars(report, format), captions: [`By hour, in ${unitLabel}`] };
-      case 'week':
-      case 'month':
-        return {
-          bars: createDayBars(report, getProgress, format),
-          captions: [`By day, in ${unitLabel}`, `- - - Goal ${describeGoals()}`],
-        };
-      case 'year':
-      case 'all':
-        return { bars: createMonthBars(report, format), captions: [`By month, in ${unitLabel}`] };
-    }
-  }
-
-  return (
-    <View style={styles.container}>
-      {report.summary.totalMl === 0 ? (
+  if (summary.totalMl === 0) {
+    return (
+      <View style={styles.empty}>
         <EmptyState
           icon="stats-chart-outline"
           title={NO_RECORDS_MESSAGE}
           hint="Drinks that you log will show up here."
         />
-      ) : (
-        <BarChart key={getChartKey(report)} plotHeight={PLOT_HEIGHT} {...createChartContent()} />
+      </View>
+    );
+  }
+
+  const content = createPeriodChart(report, measure, goals, format);
+  const isByMonth = kind === 'year' || kind === 'all';
+
+  const openInHistory = (bar: Bar): void => {
+    const day = subtotals[content.bars.indexOf(bar)]?.firstDay;
+    router.navigate({ pathname: '/history', params: { day, view: isByMonth ? 'month' : 'day' } });
+  };
+
+  return (
+    <>
+      <BarChart
+        {...content}
+        plotHeight={PLOT_HEIGHT}
+        canScroll={kind === 'all'}
+        action={kind === 'day' ? undefined : { label: 'Open in History', onPress: openInHistory }}
+      />
+      {isByMonth && (
+        <SegmentedControl
+          label="Each month shows"
+          options={MEASURE_OPTIONS}
+          value={measure}
+          onChange={setMeasure}
+        />
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ container: { minHeight: CHART_HEIGHT } });
+const styles = StyleSheet.create({ empty: { minHeight: CHART_HEIGHT } });

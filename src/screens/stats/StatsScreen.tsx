@@ -2,46 +2,59 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Page } from '@/components/Page';
 import { Pager } from '@/components/Pager';
-import { formatPeriodTitle, type PeriodKind } from '@/domain/periods';
-import { readStatsReport } from '@/queries/reports';
-import { ReportHeader } from '@/features/reports/ReportHeader';
-import { usePeriodSelection } from '@/features/reports/usePeriodSelection';
-import { useReport } from '@/queries/useReport';
+import { PageTitle } from '@/components/PageTitle';
+import { formatPeriodTitle } from '@/domain/dateFormat';
+import type { PeriodKind } from '@/domain/periods';
+import { PeriodPicker } from '@/features/reports/PeriodPicker';
+import { ReadFailureBanner } from '@/features/reports/ReadFailureBanner';
+import { TodayButton } from '@/features/reports/TodayButton';
+import { type PeriodReportOptions, usePeriodReport } from '@/features/reports/usePeriodReport';
+import {
+  readStatsOverview,
+  readStatsReport,
+  type StatsOverview,
+  type StatsReport,
+} from '@/queries/stats';
 import { useDisplayFormat } from '@/store/hooks';
 import { DrinkingPatterns } from './DrinkingPatterns';
 import { PeriodChart } from './PeriodChart';
 import { StatCards } from './StatCards';
+import { TrendCard } from './TrendCard';
 
 const KINDS: readonly PeriodKind[] = ['day', 'week', 'month', 'year', 'all'];
 
+const REPORT_OPTIONS: PeriodReportOptions<PeriodKind, StatsReport, StatsOverview> = {
+  readOverview: readStatsOverview,
+  readReport: readStatsReport,
+  initialKind: 'week',
+  getPageUnit: (kind) => (kind === 'all' ? null : kind),
+  getEarliestDay: (firstRecordedDay) => firstRecordedDay,
+};
+
 export function StatsScreen(): ReactNode {
   const format = useDisplayFormat();
-  const selection = usePeriodSelection<PeriodKind>('week');
-  const { report, hasFailed, reloadReport } = useReport(readStatsReport, selection.request);
+  const { request, report, overview, hasFailed, arrows, selectKind, selectDay, reloadReport } =
+    usePeriodReport(REPORT_OPTIONS);
 
   return (
     <Page>
-      <ReportHeader
+      <PageTitle
         title="Stats"
-        kinds={KINDS}
-        selection={selection}
-        hasFailed={hasFailed}
-        onRetry={reloadReport}
+        trailing={<TodayButton request={request} onSelectDay={selectDay} />}
       />
+      <PeriodPicker kinds={KINDS} value={request.kind} onChange={selectKind} />
+      {hasFailed && <ReadFailureBanner onRetry={reloadReport} />}
       {report && (
         <>
           <Card>
             <Pager
               title={formatPeriodTitle(report.kind, report.range, report.today, format)}
-              arrows={
-                report.kind === 'all'
-                  ? null
-                  : selection.createArrows(report.kind, report.range, report.recordedRange)
-              }
+              arrows={arrows}
             />
             <PeriodChart report={report} />
           </Card>
-          <StatCards report={report} />
+          {overview && <TrendCard comparison={overview.trend} />}
+          <StatCards report={report} bestStreak={overview?.bestStreak ?? null} />
           <DrinkingPatterns report={report} />
         </>
       )}

@@ -1,6 +1,6 @@
 export async function tourHistory(app, visitView) {
   await app.openTab('History');
-  const expectedTexts = { Day: 'Goal met', Month: 'Wednesday 20', Year: 'December' };
+  const expectedTexts = { Day: 'Goal met', Month: 'Wed 20 Jan', Year: 'December' };
   for (const [period, expectedText] of Object.entries(expectedTexts)) {
     await app.selectOption(period);
     await visitView(`History, ${period}`, expectedText);
@@ -20,4 +20,8 @@ export async function tourStats(app, visitView) {
     await app.selectOption(period);
     await visitView(`Stats, ${period}`, expectedText);
   }
+  await app.selectOption('Daily average');
+  await visitView('Stats, daily averages', 'In progress');
+  await app.page.getByRole('img', { name: /^January 2027/ }).click();
+  await visitView('Stats, a selected bar', 'a day so far');
 }

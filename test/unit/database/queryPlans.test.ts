@@ -1,5 +1,7 @@
+import { readHistoryReport } from '@/queries/history';
+import { readOverview } from '@/queries/periods';
+import { readStatsOverview, readStatsReport } from '@/queries/stats';
 import { loadStoredData } from '@/store/loading';
-import { readBestStreak, readHistoryReport, readStatsReport } from '@/queries/reports';
 import { launchApp } from '../store/launchApp';
 
 const TODAY = '2027-01-21';
@@ -26,7 +28,7 @@ async function explainStatements(runAction) {
 
 test.each([
   ['the current streak', ({ repository }) => repository.statistics.countStreakEndingOn(TODAY)],
-  ['the best streak', ({ repository }) => readBestStreak(repository)],
+  ['the best streak and the trend', ({ repository }) => readStatsOverview(repository, TODAY)],
   ['Stats by month', createReportReader(readStatsReport, 'month')],
   ['Stats by year', createReportReader(readStatsReport, 'year')],
   ['Stats for all time', createReportReader(readStatsReport, 'all')],
@@ -49,4 +51,11 @@ test.each([
 
   expect(plan).toContain('SEARCH WaterEntry');
   expect(plan).not.toMatch(/SCAN (WaterEntry|DailyTotal|MonthlyHourTotal)/);
+});
+
+test('the boundary days are found without a scan of the totals', async () => {
+  const plan = await explainStatements(({ repository }) => readOverview(repository, TODAY));
+
+  expect(plan).toContain('SEARCH DailyTotal');
+  expect(plan).not.toContain('SCAN DailyTotal');
 });

@@ -2,7 +2,7 @@
 
 export const getHour = ({ loggedAt }) => Number(loggedAt.slice(11, 13));
 
-function addDays(dayKey, dayCount) {
+export function addDays(dayKey, dayCount) {
   return new Date(Date.parse(dayKey) + dayCount * 86_400_000).toISOString().slice(0, 10);
 }
 
@@ -48,8 +48,8 @@ function listMetDays(entries, goals) {
 
 export function summarizeEntries(entries, goals) {
   return {
-    totalMl: entries.reduce((totalMl, { amountMl }) => totalMl + amountMl, 0),
-    loggedDayCount: Object.keys(sumByDay(entries)).length,
+    totalMl: sumSteps(entries, 'ml'),
+    loggedDayCount: countLoggedDays(entries),
     metDayCount: listMetDays(entries, goals).length,
   };
 }
@@ -62,4 +62,35 @@ export function countStreaks(entries, goals, today) {
     current: countEndingOn(today) || countEndingOn(addDays(today, -1)),
     best: Math.max(0, ...metDays.map(countEndingOn)),
   };
+}
+
+/** The total of `entries` in whole ml or whole tenths of a fl oz. */
+export function sumSteps(entries, unit) {
+  return unit === 'oz'
+    ? sumTenths(entries)
+    : entries.reduce((sum, entry) => sum + entry.amountMl, 0);
+}
+
+export function countLoggedDays(entries) {
+  return new Set(entries.map(({ dayKey }) => dayKey)).size;
+}
+
+/** The daily average in the steps of `sumSteps`. `null` without entries. */
+export function averageSteps(entries, unit) {
+  return entries.length === 0
+    ? null
+    : Math.round(sumSteps(entries, unit) / countLoggedDays(entries));
+}
+
+export function filterByDays(entries, firstDay, lastDay) {
+  return entries.filter(({ dayKey }) => dayKey >= firstDay && dayKey <= lastDay);
+}
+
+/** A number that is the same for all days of one period, and one less for the period before. */
+export function getPeriodIndex(kind, dayKey, weekStart) {
+  const [year, month] = dayKey.split('-').map(Number);
+  const dayIndex = Date.parse(dayKey) / 86_400_000;
+  // Day 0 is a Thursday.
+  const weekIndex = Math.floor((dayIndex + 4 - weekStart) / 7);
+  return { day: dayIndex, week: weekIndex, month: year * 12 + month, year, all: 0 }[kind];
 }

@@ -4,6 +4,7 @@ import {
   buildTargetPath,
   chooseAxisLabels,
   formatAxisTick,
+  getScrollingSlotWidth,
   listAxisTicks,
 } from '@/components/chart/chartGeometry';
 
@@ -59,11 +60,11 @@ test('a label that would overhang the start of the plot is dropped', () => {
 });
 
 test('a zero value has no bar', () => {
-  expect(buildBarsPath([{ value: 0, isEmphasized: false }], false, SCALE)).toBe('');
+  expect(buildBarsPath([{ value: 0, variant: 'solid' }], 'solid', SCALE)).toBe('');
 });
 
 test('a tiny value has a visible bar', () => {
-  const path = buildBarsPath([{ value: 1, isEmphasized: false }], false, SCALE);
+  const path = buildBarsPath([{ value: 1, variant: 'solid' }], 'solid', SCALE);
 
   const topY = Number(path.match(/^M\S+ ([\d.]+)/)[1]);
   expect(SCALE.height - topY).toBeGreaterThanOrEqual(2);
@@ -73,4 +74,28 @@ test('the goal line steps where the goal changed', () => {
   const bars = [{ target: 2000 }, { target: 1500 }];
 
   expect(buildTargetPath(bars, SCALE)).toBe('M0 0H10V25H20');
+});
+
+test('a path holds only the bars of its variant', () => {
+  const bars = ['solid', 'inProgress', 'solid'].map((variant) => ({ value: 500, variant }));
+
+  expect(buildBarsPath(bars, 'inProgress', SCALE).match(/M/g)).toHaveLength(1);
+});
+
+test('a plot that can scroll gives any number of bars at least 30 points each', () => {
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 1, max: 700 }),
+      fc.integer({ min: 200, max: 600 }),
+      (barCount, plotWidth) => {
+        const slotWidth = getScrollingSlotWidth(barCount, plotWidth) ?? plotWidth / barCount;
+
+        expect(slotWidth).toBeGreaterThanOrEqual(30);
+      },
+    ),
+  );
+});
+
+test('bars that fit do not scroll', () => {
+  expect(getScrollingSlotWidth(9, 278)).toBeNull();
 });

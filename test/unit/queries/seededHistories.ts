@@ -1,21 +1,9 @@
 import * as fc from 'fast-check';
 import { toDayKey, toTimestamp } from '@/domain/days';
-import { readBestStreak, readStatsReport } from '@/queries/reports';
-import { selectCurrentStreak } from '@/store/selectors';
-import { setNow, setTimeZone } from '../../support/clock';
+import { setTimeZone } from '../../support/clock';
 import { createInstallation } from '../../support/installation';
-import { launchRuntime } from '../../support/launchRuntime';
 import { buildEntry } from '../../support/records';
 import { CLOCK_CHANGES } from '../clockChanges';
-import {
-  countStreaks,
-  getHour,
-  indexTotals,
-  sumByDay,
-  sumByKey,
-  summarizeEntries,
-  sumTenths,
-} from './referenceStatistics';
 
 /** Relative to a clock change. Most are within five days of it, so that streaks form. */
 const minuteOffset = fc.noBias(
@@ -39,6 +27,11 @@ const scenario = fc.record({
     }),
     { maxLength: 50, size: 'max' },
   ),
+  /** For the 70 days before the clock change, from the latest. Gaps leave some without a trend. */
+  dailyAmountsMl: fc.array(fc.option(fc.integer({ min: 10, max: 5000 }), { freq: 3 }), {
+    maxLength: 70,
+    size: 'max',
+  }),
   goalChanges: fc.array(
     fc.record({
       minuteOffset,
@@ -51,10 +44,16 @@ const scenario = fc.record({
   ),
   todayOffset: minuteOffset,
   weekStart: fc.nat(6),
+  unit: fc.constantFrom('ml', 'oz'),
 });
 
 /** Writes a scenario through `repository`, and returns the records that should remain. */
-async function writeHistory(repository, initialGoals, { drinks, goalChanges }, toDate) {
+async function writeHistory(
+  repository,
+  initialGoals,
+  { drinks, dailyAmountsMl, goalChanges },
+  toDate,
+) {
   const toEntry = (values) => buildEntry(values.amountMl, toTimestamp(toDate(values.minuteOffset)));
   const entries = [];
   for (const { original, edited, change } of drinks) {
@@ -67,6 +66,12 @@ async function writeHistory(repository, initialGoals, { drinks, goalChanges }, t
     if (change === 'delete') await repository.entries.delete(entry.id);
     else entries.push(entry);
   }
+  for (const [index, amountMl] of dailyAmountsMl.entries()) {
+    if (amountMl === null) continue;
+    const entry = toEntry({ amountMl, minuteOffset: -1440 * (index + 1) });
+    await repository.entries.insert(entry);
+    entries.push(entry);
+  }
 
   const goalsByDay = new Map(initialGoals.map((goal) => [goal.effectiveFrom, goal]));
   for (const { minuteOffset: offset, ...goal } of goalChanges) {
@@ -78,10 +83,11 @@ async function writeHistory(repository, initialGoals, { drinks, goalChanges }, t
   return { entries, goals };
 }
 
-function assertForAllHistories(checkHistory) {
+/** Calls `checkHistory` with a real database for each of a seeded series of histories. */
+export function assertForAllHistories(checkHistory) {
   const property = fc.asyncProperty(
     scenario,
-    async ({ clockChange, todayOffset, weekStart, ...writes }) => {
+    async ({ clockChange, todayOffset, weekStart, unit, ...writes }) => {
       setTimeZone(clockChange.timeZone);
       const toDate = (offset) => new Date(Date.parse(clockChange.instant) + offset * 60_000);
       const installation = await createInstallation();
@@ -94,6 +100,7 @@ function assertForAllHistories(checkHistory) {
         ...history,
         installation,
         weekStart,
+        unit,
         today: toDayKey(toDate(todayOffset)),
       });
       installation.file.close();
@@ -101,48 +108,3 @@ function assertForAllHistories(checkHistory) {
   );
   return fc.assert(property, { numRuns: 50 });
 }
-
-test('the report of each period equals a loop over its entries', () =>
-  assertForAllHistories(async (repository, { entries, goals, today, weekStart }) => {
-    for (const kind of ['day', 'week', 'month', 'year', 'all']) {
-      const report = await readStatsReport(repository, {
-        kind,
-        selectedDay: today,
-        today,
-        weekStart,
-      });
-
-      const { firstDay, lastDay } = report.range;
-      const included = entries.filter(
-        ({ dayKey }) => kind === 'all' || (dayKey >= firstDay && dayKey <= lastDay),
-      );
-      const hasIntake = ({ totalMl }) => totalMl > 0;
-      expect({
-        summary: report.summary,
-        hours: indexTotals(report.hours, 'hour'),
-        weekdays: indexTotals(report.weekdays, 'weekday'),
-        days: indexTotals(report.days.filter(hasIntake), 'dayKey'),
-        months: indexTotals(report.months.filter(hasIntake), 'monthStart'),
-      }).toEqual({
-        summary: {
-          ...summarizeEntries(included, goals),
-          totalOz: expect.closeTo(sumTenths(included) / 10, 1),
-        },
-        hours: sumByKey(included, getHour),
-        weekdays: sumByKey(included, ({ dayKey }) => new Date(dayKey).getUTCDay()),
-        days: kind === 'week' || kind === 'month' ? sumByDay(included) : {},
-        months: sumByKey(included, ({ dayKey }) => `${dayKey.slice(0, 7)}-01`),
-      });
-    }
-  }));
-
-test('the streaks equal a loop over all entries', () =>
-  assertForAllHistories(async (repository, { installation, entries, goals, today }) => {
-    setNow(`${today}T12:00`);
-    const { store } = await launchRuntime(installation);
-
-    expect({
-      current: selectCurrentStreak(store.getState()),
-      best: await readBestStreak(repository),
-    }).toEqual(countStreaks(entries, goals, today));
-  }));

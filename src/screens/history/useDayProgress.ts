@@ -1,14 +1,13 @@
 import { findGoalForDay } from '@/domain/goals';
+import type { Intake } from '@/domain/intake';
+import type { DayKey } from '@/domain/model';
 import { type DayProgress, getDayProgress } from '@/domain/progress';
-import type { DayTotal } from '@/domain/statistics';
 import { useAppState } from '@/store/hooks';
 import { selectUnit } from '@/store/selectors';
 
-export type GetDayProgress = (day: DayTotal) => DayProgress;
-
 /** Returns a function that measures any day against the goal that applied on it. */
-export function useDayProgress(): GetDayProgress {
+export function useDayProgress(): (dayKey: DayKey, intake: Intake) => DayProgress {
   const goals = useAppState((state) => state.goals);
   const unit = useAppState(selectUnit);
-  return (day) => getDayProgress(day, findGoalForDay(goals, day.dayKey), unit);
+  return (dayKey, intake) => getDayProgress(intake, findGoalForDay(goals, dayKey), unit);
 }

@@ -1,0 +1,1 @@
+export const NO_RECORDS_MESSAGE = 'No records for this period.';
