@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
@@ -17,8 +17,9 @@ import { FocusedHeading } from '@/components/FocusedHeading';
 import { IconButton } from '@/components/IconButton';
 import { useBackButton } from '@/components/useBackButton';
 import { InlineToast } from '../toast/InlineToast';
-import { SHEET_CLOSE_DURATION_MS, type SheetController } from './useSheet';
+import type { SheetController } from './useSheet';
 
+export const SHEET_CLOSE_DURATION_MS = 220;
 const OPEN_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const CLOSE_ANIMATION = { duration: SHEET_CLOSE_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
@@ -35,16 +36,20 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const { isClosing, closeSheet } = controller;
+  const { isClosing, closeSheet, removeSheet } = controller;
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
   useBackButton(closeSheet);
+  const finishClosing = useEffectEvent(removeSheet);
   useEffect(() => {
-    if (!isClosing) return;
+    if (!isClosing) return undefined;
     absorbTouches();
     Keyboard.dismiss();
     sheetRef.current?.forceClose(CLOSE_ANIMATION);
+    // The library reports no close for a sheet that has not finished opening.
+    const timeout = setTimeout(() => finishClosing(), SHEET_CLOSE_DURATION_MS);
+    return () => clearTimeout(timeout);
   }, [isClosing]);
 
   return (
@@ -69,7 +74,7 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
-        onClose={closeSheet}
+        onClose={removeSheet}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       >
         <View style={styles.body}>
@@ -105,6 +110,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
+      onPress={absorbTouches}
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}

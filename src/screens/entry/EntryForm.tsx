@@ -23,7 +23,6 @@ import { DayTotalPreview } from './DayTotalPreview';
 import { EntryTimeError } from './EntryTimeError';
 import { EntryTimeField } from './EntryTimeField';
 import { PreferredAmounts } from './PreferredAmounts';
-import { UsualAmountHint } from './UsualAmountHint';
 
 interface EntryFormProps {
   setup: EntryFormSetup;
@@ -123,9 +122,7 @@ export function EntryForm({ setup, initialAmountMl }: EntryFormProps): ReactNode
       <PreferredAmounts
         selectedMl={draftAmountMl}
         onSelect={(amountMl) => amount.field.onChange(createAmountDraft(amountMl, format))}
-      >
-        <UsualAmountHint amountMl={draftAmountMl} isSheetClosing={sheet.isClosing} />
-      </PreferredAmounts>
+      />
       <EntryTimeField
         draft={time.field.value}
         loggedAt={draftLoggedAt}

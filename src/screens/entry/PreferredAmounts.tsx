@@ -9,19 +9,14 @@ import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
 import { addQuickAmount } from '@/store/quickAmounts';
 import { selectAmountUsage, selectQuickAmountsMl } from '@/store/selectors';
 import { ReplaceButtonField } from './ReplaceButtonField';
+import { UsualAmountHint } from './UsualAmountHint';
 
 interface PreferredAmountsProps {
   selectedMl: number | null;
   onSelect: (amountMl: number) => void;
-  /** Shown above the chips. */
-  children: ReactNode;
 }
 
-export function PreferredAmounts({
-  selectedMl,
-  onSelect,
-  children,
-}: PreferredAmountsProps): ReactNode {
+export function PreferredAmounts({ selectedMl, onSelect }: PreferredAmountsProps): ReactNode {
   const runtime = useRuntime();
   const format = useDisplayFormat();
   const quickAmountsMl = useAppState(selectQuickAmountsMl);
@@ -53,7 +48,7 @@ export function PreferredAmounts({
         />
       }
     >
-      {children}
+      <UsualAmountHint amountMl={selectedMl} />
       <ChipGroup label="Preferred amounts">
         {amountsMl.map((amountMl) => (
           <Chip

@@ -4,13 +4,8 @@ import { formatAmount } from '@/domain/amounts';
 import { useDisplayFormat, useRuntime } from '@/store/hooks';
 import { recordSuggestion, selectAmountToSuggest } from '@/store/suggestions';
 
-interface UsualAmountHintProps {
-  amountMl: number | null;
-  isSheetClosing: boolean;
-}
-
 /** Shown once for each usual amount that has no button, if the sheet opens with that amount. */
-export function UsualAmountHint({ amountMl, isSheetClosing }: UsualAmountHintProps): ReactNode {
+export function UsualAmountHint({ amountMl }: { amountMl: number | null }): ReactNode {
   const runtime = useRuntime();
   const format = useDisplayFormat();
   const [suggestedMl] = useState(() =>
@@ -19,8 +14,9 @@ export function UsualAmountHint({ amountMl, isSheetClosing }: UsualAmountHintPro
 
   // Recorded on close, because a link that opens the sheet must not write.
   useEffect(() => {
-    if (isSheetClosing && suggestedMl !== null) void recordSuggestion(runtime, suggestedMl);
-  }, [runtime, isSheetClosing, suggestedMl]);
+    if (suggestedMl === null) return undefined;
+    return () => void recordSuggestion(runtime, suggestedMl);
+  }, [runtime, suggestedMl]);
 
   if (suggestedMl === null) return null;
   return (

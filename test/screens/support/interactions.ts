@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, TurboModuleRegistry } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
-import { SHEET_CLOSE_DURATION_MS } from '@/features/sheet/useSheet';
+import { SHEET_CLOSE_DURATION_MS } from '@/features/sheet/Sheet';
 import { IS_ANDROID } from '../../platform/platforms';
 
 export async function advanceTime(durationMs) {
