@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { describeOnPlatform } from '../platform/platforms';
+import { describeOnPlatform, IS_ANDROID } from '../platform/platforms';
 import { buildEntry, buildFixedReminder, buildIntervalReminder } from '../support/records';
 import { listPendingNotifications, pressNextNotification, resumeApp } from './support/app';
 import { pressButton, toggleSwitch, typeText } from './support/interactions';
@@ -30,11 +30,14 @@ test('the card names the next reminder due', async () => {
 });
 
 describe("a reminder's switch", () => {
+  // `toBeChecked` does not recognize Android's native switch.
+  const valueProp = IS_ANDROID ? 'on' : 'value';
+
   test('cancels its notifications', async () => {
     const app = await openReminders();
     expect(listPendingNotifications(app)).toHaveLength(7);
     await toggleSwitch('First glass');
-    expect(screen.getByRole('switch', { name: 'First glass' })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'First glass' })).toHaveProp(valueProp, false);
     expect(listPendingNotifications(app)).toEqual([]);
   });
 
@@ -42,7 +45,7 @@ describe("a reminder's switch", () => {
     const app = await openReminders();
     app.setWritesFailing(true);
     await toggleSwitch('First glass');
-    expect(screen.getByRole('switch', { name: 'First glass' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: 'First glass' })).toHaveProp(valueProp, true);
     expect(listToastMessages()).toEqual(['Couldn’t save that reminder. Please try again.']);
   });
 });
