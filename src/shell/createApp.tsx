@@ -9,7 +9,6 @@ import type { Services } from '@/services/services';
 import { scheduleBackups } from '@/store/backups';
 import { RuntimeContext } from '@/store/hooks';
 import { startRuntime } from '@/store/lifecycle';
-import { watchForDamage } from '@/store/recovery';
 import { createRuntime } from '@/store/runtime';
 import { FONT_ASSETS } from '@/theme/typography';
 import { ColorSchemeProvider } from './ColorSchemeProvider';
@@ -20,7 +19,6 @@ export function createApp(services: Services, controls: Controls): ComponentType
   void preventAutoHideAsync();
   const runtime = createRuntime(services);
   void startRuntime(runtime);
-  watchForDamage(runtime);
   scheduleBackups(runtime);
   // Text falls back to the system font if a font file cannot be read.
   const fontsLoaded = loadFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS }).catch((error) =>

@@ -1,5 +1,4 @@
 import { startRuntime } from '@/store/lifecycle';
-import { watchForDamage } from '@/store/recovery';
 import { createRuntime } from '@/store/runtime';
 import { flushPromises, setNow } from './clock';
 
@@ -11,7 +10,6 @@ export async function launchRuntime(installation) {
   setNow(now);
 
   const runtime = createRuntime(installation.createServices());
-  watchForDamage(runtime);
   await startRuntime(runtime);
   await flushPromises();
   return runtime;

@@ -168,6 +168,21 @@ describe('restoring', () => {
     expect(await app.readContents()).toMatchObject({ entries, goals });
   });
 
+  test('deletes an older backup if the damaged file would exceed the quota', async () => {
+    setNow('2027-01-22T12:00:00+01:00');
+    await app.runtime.repository.backUp();
+    app.files.list = async () => app.files.listNames().map((name) => ({ name, byteCount: 7e6 }));
+    overwriteRootPage(app, 'Profile');
+
+    await restartAndRecover(app);
+
+    expect(app.files.listNames()).toEqual([
+      'backup-2-2027-01-22.db',
+      DATABASE_FILE_NAME,
+      'damaged-1-2027-01-22.db',
+    ]);
+  });
+
   test('sets the damaged file aside unchanged, and keeps the backup', async () => {
     overwriteRootPage(app, 'Profile');
     const damagedBytes = app.files.readBytes(DATABASE_FILE_NAME);
