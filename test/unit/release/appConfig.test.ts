@@ -74,6 +74,13 @@ describe('Android release', () => {
     expect(getApplicationAttribute('android:allowBackup')).toBe('true');
   });
 
+  test('names backup rules for old and new versions of Android', () => {
+    expect(getApplicationAttribute('android:fullBackupContent')).toBe('@xml/backup_rules');
+    expect(getApplicationAttribute('android:dataExtractionRules')).toBe(
+      '@xml/data_extraction_rules',
+    );
+  });
+
   test('opts out of predictive back, so that back presses reach BackHandler', () => {
     expect(getApplicationAttribute('android:enableOnBackInvokedCallback')).toBe('false');
   });
