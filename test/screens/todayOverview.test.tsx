@@ -61,12 +61,12 @@ describe('the week strip', () => {
 
   test('describes the last seven days', () => {
     expect(listDays()).toEqual([
-      'Friday, 2000 ml, goal met',
-      'Saturday, 0 ml, 0% of goal',
-      'Sunday, 0 ml, 0% of goal',
-      'Monday, 0 ml, 0% of goal',
-      'Tuesday, 500 ml, 25% of goal',
-      'Wednesday, 0 ml, 0% of goal',
+      'Fri 15 Jan, 2000 ml, goal met',
+      'Sat 16 Jan, 0 ml, 0% of goal',
+      'Sun 17 Jan, 0 ml, 0% of goal',
+      'Mon 18 Jan, 0 ml, 0% of goal',
+      'Tue 19 Jan, 500 ml, 25% of goal',
+      'Wed 20 Jan, 0 ml, 0% of goal',
       'Today, 0 ml, 0% of goal',
     ]);
   });
@@ -76,7 +76,7 @@ describe('the week strip', () => {
     await chooseOption('500 ml');
     await pickDate('Date', '2027-01-20');
     await submitForm();
-    expect(listDays()).toContain('Wednesday, 500 ml, 25% of goal');
+    expect(listDays()).toContain('Wed 20 Jan, 500 ml, 25% of goal');
   });
 });
 

@@ -1,8 +1,19 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { MessagePage } from '@/components/MessagePage';
+import { useRuntime } from '@/store/hooks';
+import { checkForDamage } from '@/store/loading';
 
-export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const runtime = useRuntime();
+
+  // A garbled row can break a render without failing a statement.
+  const handleError = useEffectEvent(async () => {
+    runtime.logger.logError('render', error);
+    if (await checkForDamage(runtime, error)) await retry();
+  });
+  useEffect(() => void handleError(), [error]);
+
   return (
     <MessagePage
       icon="alert-circle-outline"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { formatDate } from '@/domain/dateFormat';
 import { getWeekday, shiftDay } from '@/domain/days';
 import { findGoalForDay } from '@/domain/goals';
 import { EMPTY_INTAKE } from '@/domain/intake';
@@ -11,7 +12,7 @@ import { type DayProgress, describeProgress, getDayProgress } from '@/domain/pro
 import { WEEKDAY_NAMES } from '@/domain/weekdays';
 import { DropGlyph } from '@/features/drop/DropGlyph';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
-import { selectTodayProgress, selectUnit } from '@/store/selectors';
+import { selectTodayProgress } from '@/store/selectors';
 import { RECENT_DAY_COUNT } from '@/store/today';
 import { GRID_MAX_FONT_SCALE } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palettes';
@@ -33,19 +34,18 @@ export function WeekStrip(): ReactNode {
 function EarlierDays({ today }: { today: DayKey }): ReactNode {
   const totals = useAppState((state) => state.recentDayTotals);
   const goals = useAppState((state) => state.goals);
-  const unit = useAppState(selectUnit);
+  const format = useDisplayFormat();
 
   return Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
     const dayKey = shiftDay(today, index - RECENT_DAY_COUNT);
     const intake = totals.find((total) => total.dayKey === dayKey) ?? EMPTY_INTAKE;
-    const name = WEEKDAY_NAMES[getWeekday(dayKey)];
     return (
       <WeekDay
         key={dayKey}
         dayKey={dayKey}
-        name={name}
-        shortName={name.slice(0, 3)}
-        progress={getDayProgress(intake, findGoalForDay(goals, dayKey), unit)}
+        name={formatDate(dayKey, 'medium', today, format)}
+        shortName={WEEKDAY_NAMES[getWeekday(dayKey)].slice(0, 3)}
+        progress={getDayProgress(intake, findGoalForDay(goals, dayKey), format.unit)}
         color="secondaryText"
       />
     );
