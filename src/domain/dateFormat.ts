@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { formatMinuteOfDay, getWeekday, shiftDay, toLocalDate } from './days';
+import { formatMinuteOfDay, getWeekday, shiftDay } from './days';
 import type { ClockTime, DayKey, DayRange, DeviceLocale } from './model';
 import { getDayOfMonth, getMonthStart, getYear, isSameYear, type PeriodKind } from './periods';
 import { WEEKDAY_NAMES } from './weekdays';
@@ -37,11 +36,6 @@ export function formatClockTime(
 /** "14:00" or "2 PM". */
 export function formatHour(hour: number, locale: Pick<DeviceLocale, 'uses24HourClock'>): string {
   return formatClockTime(formatMinuteOfDay(hour * 60), locale).replace(':00 ', ' ');
-}
-
-/** `pattern` is a date-fns format string. */
-export function formatDay(dayKey: DayKey, pattern: string): string {
-  return format(toLocalDate(dayKey), pattern);
 }
 
 export function getMonthName(dayKey: DayKey): string {

@@ -106,16 +106,16 @@ test('Month lists the days up to today, latest first', async () => {
   const rows = listNamesByTestId('total-row');
   expect(rows).toHaveLength(21);
   expect(rows.slice(0, 3)).toEqual([
-    'Thursday 21 January, 0 ml, 0% of goal',
-    'Wednesday 20 January, 500 ml, 25% of goal',
-    'Tuesday 19 January, 2000 ml, goal met',
+    'Thu 21 Jan, 0 ml, 0% of goal',
+    'Wed 20 Jan, 500 ml, 25% of goal',
+    'Tue 19 Jan, 2000 ml, goal met',
   ]);
 });
 
 test('Month writes its dates as the region does', async () => {
   await openHistory({ locale: AMERICAN_LOCALE });
   await chooseOption('Month');
-  expect(getButton(/^Wednesday, January 20, 500 ml/)).toHaveTextContent(/^Wed, Jan 20/);
+  expect(getButton(/500 ml/)).toHaveTextContent(/^Wed, Jan 20/);
 });
 
 test('Year lists twelve totals', async () => {
@@ -131,7 +131,7 @@ test('a month opens its days and a day opens its entries', async () => {
   await chooseOption('Year');
   await pressButton('Previous year');
   await pressButton('December, 800 ml');
-  await pressButton(/^Thursday 24/);
+  await pressButton(/^Thu 24 Dec/);
   expect(getOption('Day')).toBeChecked();
   expect(listEntryRows()).toEqual(['800 ml, 10:00']);
 });
@@ -187,7 +187,7 @@ describe('an entry from a wrong clock', () => {
     await pressButton('Previous year');
     await pressButton('Previous year');
     await pressButton('January, 330 ml');
-    await pressButton(/^Thursday 1 January/);
+    await pressButton(/^Thu 1 Jan/);
   }
 
   test('in 1970 can be corrected without paging through the empty years', async () => {

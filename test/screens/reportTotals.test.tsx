@@ -38,7 +38,7 @@ async function expectTotalInHistory(total, progress) {
   expect(screen.getByTestId('day-total')).toHaveTextContent(progress);
   expect(getButton(new RegExp(`^Thursday 21 January, today, ${total},`))).toBeOnTheScreen();
   await chooseOption('Month');
-  expect(getButton(new RegExp(`^Thursday 21 January, ${total},`))).toHaveTextContent(total, {
+  expect(getButton(new RegExp(`^Thu 21 Jan, ${total},`))).toHaveTextContent(total, {
     exact: false,
   });
   await chooseOption('Year');

@@ -82,7 +82,7 @@ export function usePeriodReport<Kind extends PeriodKind, Report, OverviewReport 
     report: period.report,
     overview: overview.report,
     hasFailed: overview.hasFailed || period.hasFailed,
-    arrows: pageUnit && createArrows(pageUnit),
+    arrows: period.report && pageUnit && createArrows(pageUnit),
     selectKind,
     selectDay: (dayKey) => selectCursor(createCursor(dayKey)),
     reloadReport: () => {

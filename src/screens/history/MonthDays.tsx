@@ -17,10 +17,10 @@ export function MonthDays({ report, onOpen }: HistoryViewProps): ReactNode {
     <TotalRows
       rows={days.map((day) => {
         const progress = getProgress(day.firstDay, day);
-        const dayName = formatDateWithoutYear(day.firstDay, 'long', format);
+        const title = formatDateWithoutYear(day.firstDay, 'medium', format);
         return {
-          title: formatDateWithoutYear(day.firstDay, 'medium', format),
-          label: `${dayName}, ${describeProgress(progress, format)}`,
+          title,
+          label: `${title}, ${describeProgress(progress, format)}`,
           amount: formatQuantityWithUnit(progress.totalQuantity, format),
           fraction: progress.fraction,
           barColor: progress.isMet ? 'accent' : 'waterMuted',

@@ -12,6 +12,11 @@ const REVEALED_HEIGHT = 2.5 * ENTRY_ROW_HEIGHT;
 
 type Period = Pick<HistoryReport, 'kind' | 'selectedDay'>;
 
+interface ScrollTarget extends Period {
+  /** Another view starts from the top, and not from the offset of the one that it replaces. */
+  isNewView: boolean;
+}
+
 interface PeriodScroller {
   listRef: RefObject<FlatList<WaterEntry> | null>;
   /** For the view that holds everything above the entries. */
@@ -23,7 +28,7 @@ interface PeriodScroller {
 export function useScrollToPeriod(report: HistoryReport | null): PeriodScroller {
   const listRef = useRef<FlatList<WaterEntry>>(null);
   const headerRef = useRef<View>(null);
-  const [target, setTarget] = useState<Period | null>(null);
+  const [target, setTarget] = useState<ScrollTarget | null>(null);
   const isMotionReduced = useReducedMotion();
   const { paddingTop } = usePageLayout();
   const tabBarTop = useWindowDimensions().height - useTabBarClearance();
@@ -31,20 +36,22 @@ export function useScrollToPeriod(report: HistoryReport | null): PeriodScroller 
   useEffect(() => {
     if (!target || target.kind !== report?.kind || target.selectedDay !== report.selectedDay) {
       return;
-}
+    }
     headerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => {
-      const entriesOffset = Math.max(paddingTop + height + REVEALED_HEIGHT - tabBarTop, 0);
-      const isFirstRowHidden = pageY + height + ENTRY_ROW_HEIGHT > tabBarTop;
-      // A day that is opened from the end of a month's list inherits that list's offset.
-      const isScrolledPast = paddingTop - pageY > entriesOffset;
-      if (target.kind !== 'day') {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false });
-      } else if (isFirstRowHidden || isScrolledPast) {
-        listRef.current?.scrollToOffset({ offset: entriesOffset, animated: !isMotionReduced });
-      }
+      const startOffset = target.isNewView ? 0 : paddingTop - pageY;
+      const visibleHeight = tabBarTop - (paddingTop + height - startOffset);
+      const areEntriesHidden = target.kind === 'day' && visibleHeight < ENTRY_ROW_HEIGHT;
+      listRef.current?.scrollToOffset({
+        offset: areEntriesHidden ? startOffset + REVEALED_HEIGHT - visibleHeight : startOffset,
+        animated: !target.isNewView && !isMotionReduced,
+      });
       setTarget(null);
     });
   }, [target, report, isMotionReduced, paddingTop, tabBarTop]);
 
-  return { listRef, headerRef, scrollToPeriod: setTarget };
+  function scrollToPeriod(period: Period): void {
+    setTarget({ ...period, isNewView: period.kind !== report?.kind });
+  }
+
+  return { listRef, headerRef, scrollToPeriod };
 }

@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTextWidth } from '@/components/useTextWidth';
-import { formatDay } from '@/domain/dateFormat';
+import { formatMonth } from '@/domain/dateFormat';
 import { getDayKey } from '@/domain/days';
 import type { Profile } from '@/domain/model';
 import { getInitial } from '@/domain/text';
@@ -19,7 +19,7 @@ const MIN_WIDTH_FOR_ROW = 260;
 export function IdentityCard({ profile }: { profile: Profile }): ReactNode {
   const isRow = useTextWidth() >= MIN_WIDTH_FOR_ROW;
   const title = profile.name ?? 'Add your name';
-  const subtitle = `Tracking since ${formatDay(getDayKey(profile.createdAt), 'MMMM yyyy')}`;
+  const subtitle = `Tracking since ${formatMonth(getDayKey(profile.createdAt))}`;
   const visibleTexts = [getInitial(profile.name ?? ''), title, subtitle].filter(Boolean);
   return (
     <Touchable

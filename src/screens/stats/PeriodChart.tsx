@@ -12,7 +12,7 @@ import { createPeriodChart, type MonthMeasure } from './chartContents';
 
 const PLOT_HEIGHT = 140;
 /** The plot with its header and axis, so that an empty period takes the same space. */
-const CHART_HEIGHT = PLOT_HEIGHT + 74;
+const CHART_HEIGHT = PLOT_HEIGHT + 76;
 
 const MEASURE_OPTIONS: readonly Option<MonthMeasure>[] = [
   { value: 'total', label: 'Total' },

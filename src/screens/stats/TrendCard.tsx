@@ -4,10 +4,14 @@ import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
+import { useTextWidth } from '@/components/useTextWidth';
 import { type AmountFormat, formatQuantityWithUnit } from '@/domain/amounts';
 import { type Comparison, findTrend, type Trend, TREND_DAY_COUNT } from '@/domain/comparisons';
 import { useDisplayFormat } from '@/store/hooks';
 import { RADIUS } from '@/theme/metrics';
+
+/** Below this text width, the sentence needs the whole card. */
+const MIN_WIDTH_FOR_ICON = 300;
 
 const HEADLINES: Record<Trend['direction'], { title: string; icon: IconName }> = {
   up: { title: 'On the rise', icon: 'trending-up' },
@@ -17,13 +21,14 @@ const HEADLINES: Record<Trend['direction'], { title: string; icon: IconName }> =
 
 export function TrendCard({ comparison }: { comparison: Comparison }): ReactNode {
   const format = useDisplayFormat();
+  const hasIcon = useTextWidth() >= MIN_WIDTH_FOR_ICON;
   const trend = findTrend(comparison, format.unit);
   if (!trend) return null;
 
   const { title, icon } = HEADLINES[trend.direction];
   return (
     <Card accessible style={styles.card}>
-      <IconTile name={icon} />
+      {hasIcon && <IconTile name={icon} />}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         <Text testID="trend" variant="caption" color="secondaryText">

@@ -122,14 +122,16 @@ function createMonthBars(
       ? convertFromMl(findGoalForMonth(goals, firstDay).goalMl, unit)
       : undefined;
     const isInProgress = firstDay >= currentMonthStart && month.totalMl > 0;
-    const startsYear = index === 0 || firstDay.endsWith('-01-01');
+    // The label of a first December would touch that of the January beside it.
+    const hasYearLabel =
+      firstDay.endsWith('-01-01') || (index === 0 && !firstDay.endsWith('-12-01'));
     return {
       name,
       value,
       valueText: `${amount}${isAverage ? ' a day' : ''}${isInProgress ? ' so far' : ''}`,
       variant: chooseVariant({ isInProgress, isBelowGoal: value < (target ?? 0) }),
       axisLabel: kind === 'all' ? abbreviateName(name) : name.charAt(0),
-      groupLabel: kind === 'all' && startsYear ? getYear(firstDay) : undefined,
+      groupLabel: kind === 'all' && hasYearLabel ? getYear(firstDay) : undefined,
       target,
     };
   });
