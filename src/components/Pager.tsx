@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
@@ -15,15 +15,15 @@ export interface PagerArrows {
 
 /** The title row of a card, between previous and next buttons if `arrows` is given. */
 export function Pager({ title, arrows }: { title: string; arrows: PagerArrows | null }): ReactNode {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const previousTitle = useRef(title);
   // iOS has no live regions, and the screen reader's focus stays on the arrow.
   useEffect(() => {
-    if (isFocused && title !== previousTitle.current) {
+    if (title !== previousTitle.current && navigation.isFocused()) {
       AccessibilityInfo.announceForAccessibility(title);
     }
     previousTitle.current = title;
-  }, [title, isFocused]);
+  }, [title, navigation]);
 
   return (
     <View style={styles.row}>
