@@ -49,6 +49,7 @@ export function shiftCursor(
   const isWithinBounds = containsDay(getPeriodRange(unit, adjacent.dayKey, weekStart), dayKey);
   if (isWithinBounds && !isInSkippedYear(dayKey, boundaryDays)) return { ...adjacent, dayKey };
 
+  // Across an empty year or after today, the next period is that of the nearest logged day.
   const { firstDay, lastDay } = getPeriodRange(unit, cursor.dayKey, weekStart);
   const nearestDay =
     direction === -1

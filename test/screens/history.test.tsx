@@ -215,7 +215,7 @@ describe('an entry from a wrong clock', () => {
 describe('opening a day from outside', () => {
   async function openWednesdayFromToday() {
     await openTab('Today');
-    await pressButton(/^Wednesday, 500 ml/);
+    await pressButton(/^Wed 20 Jan, 500 ml/);
   }
 
   test('the week strip shows the entries of its day, whichever view was open', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
 import { launchApp } from './support/app';
 import { chooseOption, performAccessibilityAction, pressButton } from './support/interactions';
 import { getOption, listEntryRows, queryButton, queryHeading } from './support/queries';
@@ -10,6 +11,14 @@ const ENTRIES = [
 ];
 
 const queryReadout = () => screen.queryByTestId('chart-readout');
+
+/** A dashed path is the goal line if it has no fill, and otherwise a bar in progress. */
+function listDashedShapes() {
+  return screen
+    .UNSAFE_getAllByType(Path)
+    .filter(({ props }) => props.strokeDasharray)
+    .map(({ props }) => (props.fill === 'none' ? 'goal line' : 'bar in progress'));
+}
 
 function openStats(options) {
   return launchApp({ path: '/stats', entries: ENTRIES, ...options });
@@ -72,6 +81,13 @@ describe('a bar', () => {
   });
 });
 
+test('only an unfinished day is drawn as in progress', async () => {
+  await openStats();
+  expect(listDashedShapes()).toEqual(['bar in progress', 'goal line']);
+  await pressButton('Previous week');
+  expect(listDashedShapes()).toEqual(['goal line']);
+});
+
 test('the legend marks only an unfinished period as in progress', async () => {
   await openStats();
   expect(screen.getByText('In progress')).toBeOnTheScreen();
@@ -87,13 +103,13 @@ describe.each(['Year', 'All time'])('%s', (viewName) => {
 
   test('starts with totals, which have no goal line', () => {
     expect(getBar('January 2027 · 50,400 ml so far')).toBeOnTheScreen();
-    expect(screen.queryByText('Goal 2000')).toBeNull();
+    expect(listDashedShapes()).toEqual(['bar in progress']);
   });
 
   test('switches to daily averages with the goal line', async () => {
     await chooseOption('Daily average');
     expect(getBar('January 2027 · 2400 ml a day so far')).toBeOnTheScreen();
-    expect(screen.getByText('Goal 2000')).toBeOnTheScreen();
+    expect(listDashedShapes()).toEqual(['bar in progress', 'goal line']);
   });
 });
 

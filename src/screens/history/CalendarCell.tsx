@@ -67,6 +67,7 @@ export function CalendarCell({
   );
 }
 
+/** A future day. It takes no touches, so it is one text and mounts faster. */
 export function DisabledCalendarCell({ dayKey, label }: DateProps): ReactNode {
   const styles = useStyles();
   return (

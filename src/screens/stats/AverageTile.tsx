@@ -13,7 +13,7 @@ import { useCurrentMinute } from '@/features/clock/useCurrentMinute';
 import type { StatsReport } from '@/queries/stats';
 import { useDisplayFormat } from '@/store/hooks';
 
-/** The daily average includes today. The comparison in its note is of like with like. */
+/** The daily average includes today. Its note compares finished days, or equal parts of two days. */
 export function AverageTile({ report }: { report: StatsReport }): ReactNode {
   const format = useDisplayFormat();
   const now = useCurrentMinute();
