@@ -1,9 +1,10 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { Repository } from '@/services/repository';
-import { useAppState, useRuntime } from '@/store/hooks';
+import { useRuntime } from '@/store/hooks';
 import { reportReadError } from '@/store/readFailures';
+import type { Runtime } from '@/store/runtime';
 
 interface ReportState<Report> {
   /** The latest result. It stays in place while the next one loads. */
@@ -21,29 +22,48 @@ export function useReport<Request, Report>(
   { isPaused = false } = {},
 ): ReportState<Report> & { reloadReport: () => void } {
   const runtime = useRuntime();
-  const isFocused = useIsFocused();
-  const revision = useAppState((state) => (isFocused && !isPaused ? state.historyRevision : null));
   const [result, setResult] = useState<ReportState<Report>>({ report: null, hasFailed: false });
   // Each new object starts a read.
   const [query, setQuery] = useState({ request });
   if (!shallow(request, query.request)) setQuery({ request });
 
-  useEffect(() => {
-    if (revision === null) return undefined;
-    let isLatest = true;
-    readReport(runtime.repository, query.request).then(
-      (report) => {
-        if (isLatest) setResult({ report, hasFailed: false });
-      },
-      (error) => {
-        reportReadError(runtime, 'readReport', error);
-        if (isLatest) setResult({ report: null, hasFailed: true });
-      },
-    );
-    return () => {
-      isLatest = false;
-    };
-  }, [readReport, runtime, query, revision]);
+  // Focus and revisions are subscribed to here, so that neither renders the screen by itself.
+  useFocusEffect(
+    useCallback(() => {
+      if (isPaused) return undefined;
+      return watchReport(runtime, () => readReport(runtime.repository, query.request), setResult);
+    }, [readReport, runtime, query, isPaused]),
+  );
 
   return { ...result, reloadReport: () => setQuery({ request }) };
+}
+
+/** Reads now and after each change to the history, until the returned function is called. */
+function watchReport<Report>(
+  runtime: Runtime,
+  readReport: () => Promise<Report>,
+  onResult: (result: ReportState<Report>) => void,
+): () => void {
+  let latestRead: Promise<Report> | null = null;
+
+  async function startRead(): Promise<void> {
+    const read = readReport();
+    latestRead = read;
+    try {
+      const report = await read;
+      if (read === latestRead) onResult({ report, hasFailed: false });
+    } catch (error) {
+      reportReadError(runtime, 'readReport', error);
+      if (read === latestRead) onResult({ report: null, hasFailed: true });
+    }
+  }
+
+  void startRead();
+  const unsubscribe = runtime.store.subscribe((state, previous) => {
+    if (state.historyRevision !== previous.historyRevision) void startRead();
+  });
+  return () => {
+    latestRead = null;
+    unsubscribe();
+  };
 }

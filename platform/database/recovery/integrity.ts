@@ -65,14 +65,14 @@ async function findSchemaDamage(
 }
 
 async function findTotalsDamage(connection: SqlConnection): Promise<string | null> {
-  const expectedMl = await sumEntries(connection);
+  const expectedMl = await sumEntryAmounts(connection);
   for (const table of TOTAL_TABLES) {
     if ((await sumTotals(connection, table)) !== expectedMl) return `${table} has a wrong sum`;
   }
   return null;
 }
 
-export function sumEntries(connection: SqlConnection): Promise<number> {
+export function sumEntryAmounts(connection: SqlConnection): Promise<number> {
   return queryValue(connection, 'SELECT total(amountMl) FROM WaterEntry');
 }
 

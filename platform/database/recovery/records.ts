@@ -8,7 +8,7 @@ import {
 } from '../connection';
 import { migrateDatabase, MIGRATIONS, readFormatVersion } from '../migrations';
 import { insertRows } from '../rows';
-import { sumEntries, sumTotals, TOTAL_TABLES } from './integrity';
+import { sumEntryAmounts, sumTotals, TOTAL_TABLES } from './integrity';
 
 /** `target` is in memory, so a failure is always a fault of `source` and never a full disk. */
 export interface Transfer {
@@ -76,7 +76,7 @@ async function assertEntriesMatchTotals({ source, target, logger }: Transfer): P
       logger.logError('sumTotals', error);
     }
   }
-  if (storedSumsMl.length > 0 && !storedSumsMl.includes(await sumEntries(target))) {
+  if (storedSumsMl.length > 0 && !storedSumsMl.includes(await sumEntryAmounts(target))) {
     throw new Error('The entries differ from every readable table of totals');
   }
 }

@@ -9,7 +9,7 @@ import { createStyleHook } from '@/theme/styles';
 import { ENTRY_ROW_HEIGHT, EntryRow } from './EntryRow';
 
 /** The rows that show below the header before any scrolling. */
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNT = 2;
 
 interface EntryListPageProps {
   listRef?: Ref<FlatList<WaterEntry>>;
