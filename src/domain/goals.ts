@@ -36,27 +36,41 @@ export function applyGoalChange(
   return [
     ...goals.filter((period) => period.effectiveFrom < effectiveFrom),
     { ...goal, id, effectiveFrom },
-    ...listLaterPeriodsInUse(goals, loggedDays, now).filter(
-      (period) => period.effectiveFrom > effectiveFrom,
-    ),
+    ...listLaterPeriods(goals, goal, loggedDays, now),
   ];
 }
 
-/** The periods that keep the results of the days after today, which exist if the clock is behind. */
-function listLaterPeriodsInUse(
+/**
+ * Days after today have entries if the clock is behind or was ahead. Returns the periods that keep
+ * their goals, followed by one that returns to `newGoal`.
+ */
+function listLaterPeriods(
   goals: readonly GoalPeriod[],
+  newGoal: Goal,
   loggedDays: readonly DayKey[],
   now: Date,
 ): GoalPeriod[] {
   const today = toDayKey(now);
   const laterDays = loggedDays.filter((dayKey) => dayKey > today);
-  const usedGoals = new Set(laterDays.map((dayKey) => findGoalForDay(goals, dayKey)));
-  const periods = goals.filter((period) => period.effectiveFrom > today && usedGoals.has(period));
+  const firstDay = laterDays[0];
+  const lastDay = laterDays.at(-1);
+  if (!firstDay || !lastDay) return [];
 
-  // Travel can leave entries on tomorrow, and the new goal applies to those.
-  const tomorrow = shiftDay(today, 1);
-  const resumeDay = laterDays.find((dayKey) => dayKey > tomorrow);
-  const replacedGoal = findGoalForDay(goals, today);
-  if (!resumeDay || periods.some((period) => period.effectiveFrom <= resumeDay)) return periods;
-  return [{ ...replacedGoal, id: createId(now), effectiveFrom: resumeDay }, ...periods];
+  const createPeriod = (goal: Goal, effectiveFrom: DayKey): GoalPeriod => ({
+    ...goal,
+    id: createId(now),
+    effectiveFrom,
+  });
+  const usedGoals = new Set(laterDays.map((dayKey) => findGoalForDay(goals, dayKey)));
+  const periods = goals.filter(
+    (period) =>
+      usedGoals.has(period) && period.effectiveFrom > today && period.effectiveFrom <= lastDay,
+  );
+  // Entries on tomorrow alone come from travel, and take `newGoal` unless they have their own.
+  if (periods.length === 0 && lastDay === shiftDay(today, 1)) return [];
+
+  if (!periods.some((period) => period.effectiveFrom <= firstDay)) {
+    periods.unshift(createPeriod(findGoalForDay(goals, firstDay), firstDay));
+  }
+  return [...periods, createPeriod(newGoal, shiftDay(lastDay, 1))];
 }

@@ -67,6 +67,34 @@ test.each([
   expect(selectCurrentStreak(app.getState())).toBe(3);
 });
 
+test('a goal set while the clock is two days behind leaves both later days unchanged', async () => {
+  setNow('2027-01-19T15:10+01:00');
+  const app = await launchApp({ entries: ENTRIES });
+
+  await setDailyGoal(app.runtime, 4000);
+
+  expect(await readGoals(app)).toEqual([
+    '2000-01-01 2000 ml',
+    '2027-01-19 4000 ml',
+    '2027-01-20 2000 ml',
+    '2027-01-22 4000 ml',
+  ]);
+});
+
+test('an entry logged while the clock was ahead keeps the old goal for its day only', async () => {
+  const app = await launchApp({ entries: [buildEntry(250, '2027-03-01T09:00:00.000+01:00')] });
+  await setDailyGoal(app.runtime, 3000);
+
+  await setDailyGoal(app.runtime, 1500);
+
+  expect(await readGoals(app)).toEqual([
+    '2000-01-01 2000 ml',
+    '2027-01-21 1500 ml',
+    '2027-03-01 2000 ml',
+    '2027-03-02 1500 ml',
+  ]);
+});
+
 describe('a change on the day of onboarding', () => {
   beforeEach(() => setNow(ONBOARDING_TIME));
 

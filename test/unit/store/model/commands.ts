@@ -1,4 +1,4 @@
-import { toDayKey, toTimestamp } from '@/domain/days';
+import { shiftDay, toDayKey, toTimestamp } from '@/domain/days';
 import { addEntry, deleteEntry, updateEntry } from '@/store/entries';
 import { setDailyGoal, setUnit, updateSettings } from '@/store/preferences';
 import { moveQuickAmount, removeQuickAmount, replaceAllQuickAmounts } from '@/store/quickAmounts';
@@ -38,12 +38,20 @@ function putGoal(model, goalMl) {
   const today = toDayKey(new Date());
   // A zone change can leave goals after today. Each stays if an entry was logged under it.
   const findGoal = (dayKey) => model.goals.findLast(({ effectiveFrom }) => effectiveFrom <= dayKey);
-  const usedGoals = [...model.entries.values()].map(({ dayKey }) => findGoal(dayKey));
+  const loggedDays = [...model.entries.values()].map(({ dayKey }) => dayKey).sort();
+  const usedGoals = loggedDays.map(findGoal);
+  const laterGoals = model.goals.filter(
+    (goal) => goal.effectiveFrom > today && usedGoals.includes(goal),
+  );
+  const newGoal = { goalMl: goalMl ?? findGoal(today).goalMl, unit: model.unit };
   model.goals = [
     ...model.goals.filter(({ effectiveFrom }) => effectiveFrom < today),
-    { goalMl: goalMl ?? findGoal(today).goalMl, unit: model.unit, effectiveFrom: today },
-    ...model.goals.filter((goal) => goal.effectiveFrom > today && usedGoals.includes(goal)),
+    { ...newGoal, effectiveFrom: today },
+    ...laterGoals,
   ];
+  if (laterGoals.length > 0) {
+    model.goals.push({ ...newGoal, effectiveFrom: shiftDay(loggedDays.at(-1), 1) });
+  }
 }
 
 function pressLogButton({ app, model, canRun }, notificationId) {
