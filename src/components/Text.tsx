@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactNode, Ref } from 'react';
-import { Text as NativeText, PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { type ComponentProps, type ReactNode, type Ref, use } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextStyle } from 'react-native';
 import type { ColorName } from '@/theme/palettes';
-import { usePalette } from '@/theme/styles';
+import { FontScaleContext, usePalette } from '@/theme/styles';
 import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
 
 interface TextProps extends ComponentProps<typeof NativeText> {
@@ -25,6 +25,7 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const palette = usePalette();
+  const fontScale = use(FontScaleContext);
   const typeStyle = TYPE_SCALE[variant];
   const maxFontScale = props.maxFontSizeMultiplier ?? typeStyle.maxFontScale;
   const textStyle = [
@@ -37,7 +38,7 @@ export function Text({
   ];
 
   // Android applies `maxFontSizeMultiplier` to the font size, but not to the line height.
-  const exceedsLimit = Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontScale;
+  const exceedsLimit = Platform.OS === 'android' && fontScale > maxFontScale;
   if (exceedsLimit && props.allowFontScaling !== false) {
     const scaledStyle = scaleTextStyle(StyleSheet.flatten(textStyle), maxFontScale);
     return <NativeText {...props} allowFontScaling={false} style={scaledStyle} />;

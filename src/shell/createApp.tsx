@@ -11,8 +11,8 @@ import { RuntimeContext } from '@/store/hooks';
 import { startRuntime } from '@/store/lifecycle';
 import { createRuntime } from '@/store/runtime';
 import { FONT_ASSETS } from '@/theme/typography';
-import { ColorSchemeProvider } from './ColorSchemeProvider';
 import { ROUTES } from './routes';
+import { ThemeProvider } from './ThemeProvider';
 
 /** Starts the runtime at once, so that it also works in a background launch without React. */
 export function createApp(services: Services, controls: Controls): ComponentType {
@@ -31,11 +31,11 @@ export function createApp(services: Services, controls: Controls): ComponentType
     return (
       <RuntimeContext value={runtime}>
         <ControlsContext value={controls}>
-          <ColorSchemeProvider>
+          <ThemeProvider>
             <GestureHandlerRootView>
               <ExpoRoot context={ROUTES} />
             </GestureHandlerRootView>
-          </ColorSchemeProvider>
+          </ThemeProvider>
         </ControlsContext>
       </RuntimeContext>
     );

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import { type ColorScheme, type Palette, PALETTES } from './palettes';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
+/** For `Text`, which is too common to subscribe to the window's dimensions itself. */
+export const FontScaleContext = createContext(1);
 
 export function usePalette(): Palette {
   return PALETTES[use(ColorSchemeContext)];

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { Dimensions, StyleSheet } from 'react-native';
 import { describeOnPlatform, IS_ANDROID } from '../platform/platforms';
 import { createInstallation } from '../support/installation';
 import { launchApp, openLink, renderApp } from './support/app';
@@ -24,10 +24,13 @@ test("a tab has a role that the platform's screen reader speaks", async () => {
 });
 
 describeOnPlatform('android', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...initialWindow, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
   test('text past its font scale limit has a fixed line height', async () => {
-    const getFontScale = jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
     await launchApp();
-    getFontScale.mockRestore();
+    await act(async () => Dimensions.set({ window: { ...initialWindow, fontScale: 2 } }));
     expect(screen.getByText('History')).toHaveProp('allowFontScaling', false);
   });
 });

@@ -118,6 +118,14 @@ describe('native colours', () => {
   });
 });
 
+test.each(['fontScale', 'uiMode'])(
+  'a change of %s does not recreate the Android activity',
+  (change) => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    expect(activity.$['android:configChanges'].split('|')).toContain(change);
+  },
+);
+
 test('over-the-air updates are disabled', () => {
   expect(config.updates.enabled).toBe(false);
 });

@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useLayoutEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useAppState, useRuntime } from '@/store/hooks';
 import { PALETTES } from '@/theme/palettes';
-import { ColorSchemeContext } from '@/theme/styles';
+import { ColorSchemeContext, FontScaleContext } from '@/theme/styles';
 
-export function ColorSchemeProvider({ children }: { children: ReactNode }): ReactNode {
+export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { device } = useRuntime();
   const appearance = useAppState((state) => state.settings.appearance);
+  const { fontScale } = useWindowDimensions();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
@@ -18,7 +19,7 @@ export function ColorSchemeProvider({ children }: { children: ReactNode }): Reac
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
     </ColorSchemeContext>
   );
 }
