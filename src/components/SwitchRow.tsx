@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Switch } from './Switch';
+import { Switch, type SwitchProps } from './Switch';
 
-interface SwitchRowProps {
+interface SwitchRowProps extends Omit<SwitchProps, 'label'> {
   icon: IconName;
   title: string;
   subtitle: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {

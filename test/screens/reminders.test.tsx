@@ -41,6 +41,13 @@ describe("a reminder's switch", () => {
     expect(listPendingNotifications(app)).toEqual([]);
   });
 
+  test('shows its new value while the write is in progress', async () => {
+    const app = await openReminders();
+    app.setWriteDelay(1000);
+    await toggleSwitch('First glass');
+    expect(screen.getByRole('switch', { name: 'First glass' })).toHaveProp(valueProp, false);
+  });
+
   test('stays on after a failed write', async () => {
     const app = await openReminders();
     app.setWritesFailing(true);

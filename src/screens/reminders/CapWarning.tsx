@@ -15,7 +15,7 @@ export function CapWarning(): ReactNode {
       tone="accent"
       icon="information-circle-outline"
       title={`Set until ${describeUpcomingTime(new Date(completeUntilMs), today, format)}`}
-      message="That’s as far ahead as Brimful can set this many reminders. Open it before then and the next ones are set for you."
+      message="That’s as far ahead as Brimful can set your reminders. Open it before then and the next ones are set for you."
     />
   );
 }

@@ -27,9 +27,9 @@ export function QuietHoursCard(): ReactNode {
     setDraft((current) => (current === newRange ? null : current));
   }
 
-  function saveEnabled(isEnabled: boolean): void {
+  function saveEnabled(isEnabled: boolean): Promise<boolean> {
     if (!validation.isValid) setDraft(null);
-    void updateSettings(runtime, { quietEnabled: isEnabled });
+    return updateSettings(runtime, { quietEnabled: isEnabled });
   }
 
   return (
