@@ -73,11 +73,14 @@ async function readAllTimeReport(
     statistics.listWeekdayTotals(getFinishedRange(ALL_DAYS, today)),
   ]);
   const range = { ...recordedRange, firstDay: getMonthStart(recordedRange.firstDay) };
-  const years = new Set([getYear(today), ...months.map(({ firstDay }) => getYear(firstDay))]);
+  const loggedMonths = new Set(months.map(({ firstDay }) => firstDay));
+  const years = new Set([today, ...loggedMonths].map(getYear));
   const monthStarts = [...years]
     .sort()
     .flatMap(listMonthStarts)
-    .filter((monthStart) => containsDay(range, monthStart));
+    .filter((monthStart) => containsDay(range, monthStart))
+    // An entry from a clock that was ahead must not fill the chart with empty months.
+    .filter((monthStart) => monthStart <= today || loggedMonths.has(monthStart));
 
   return {
     ...request,

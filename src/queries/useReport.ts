@@ -6,6 +6,8 @@ import { useRuntime } from '@/store/hooks';
 import { reportReadError } from '@/store/readFailures';
 import type { Runtime } from '@/store/runtime';
 
+type ReportReader<Request, Report> = (repository: Repository, request: Request) => Promise<Report>;
+
 interface ReportState<Report> {
   /** The latest result. It stays in place while the next one loads. */
   report: Report | null;
@@ -17,7 +19,7 @@ interface ReportState<Report> {
  * or goals change. It reads nothing while the screen is unfocused or `isPaused` is set.
  */
 export function useReport<Request, Report>(
-  readReport: (repository: Repository, request: Request) => Promise<Report>,
+  readReport: ReportReader<Request, Report>,
   request: Request,
   { isPaused = false } = {},
 ): ReportState<Report> & { reloadReport: () => void } {
@@ -31,7 +33,7 @@ export function useReport<Request, Report>(
   useFocusEffect(
     useCallback(() => {
       if (isPaused) return undefined;
-      return watchReport(runtime, () => readReport(runtime.repository, query.request), setResult);
+      return watchReport(runtime, readReport, query, setResult);
     }, [readReport, runtime, query, isPaused]),
   );
 
@@ -39,15 +41,16 @@ export function useReport<Request, Report>(
 }
 
 /** Reads now and after each change to the history, until the returned function is called. */
-function watchReport<Report>(
+function watchReport<Request, Report>(
   runtime: Runtime,
-  readReport: () => Promise<Report>,
+  readReport: ReportReader<Request, Report>,
+  { request }: { request: Request },
   onResult: (result: ReportState<Report>) => void,
 ): () => void {
   let latestRead: Promise<Report> | null = null;
 
   async function startRead(): Promise<void> {
-    const read = readReport();
+    const read = readReport(runtime.repository, request);
     latestRead = read;
     try {
       const report = await read;

@@ -122,9 +122,9 @@ function createMonthBars(
       ? convertFromMl(findGoalForMonth(goals, firstDay).goalMl, unit)
       : undefined;
     const isInProgress = firstDay >= currentMonthStart && month.totalMl > 0;
+    const isFirstOfYear = !subtotals[index - 1]?.firstDay.startsWith(getYear(firstDay));
     // The label of a first December would touch that of the January beside it.
-    const hasYearLabel =
-      firstDay.endsWith('-01-01') || (index === 0 && !firstDay.endsWith('-12-01'));
+    const hasYearLabel = isFirstOfYear && !firstDay.endsWith('-12-01');
     return {
       name,
       value,

@@ -124,6 +124,14 @@ test('All time keeps empty months and leaves out empty years', async () => {
   ]);
 });
 
+test('All time leaves out empty future months', async () => {
+  const repository = await openRepositoryWithDays(['2027-01-20', '2028-03-01']);
+
+  const { subtotals } = await readStatsReport(repository, buildRequest('all'));
+
+  expect(subtotals.map(({ firstDay }) => firstDay)).toEqual(['2027-01-01', '2028-03-01']);
+});
+
 test.each([
   ['no entries', [], ['2027-01-21']],
   [
