@@ -53,10 +53,6 @@ export function shiftDay(dayKey: DayKey, dayCount: number): DayKey {
   return toDayKey(addDays(toLocalDate(dayKey), dayCount));
 }
 
-export function getNextMidnight(now: Date): Date {
-  return toLocalDate(shiftDay(toDayKey(now), 1));
-}
-
 /** The first whole minute after `date`. */
 export function getNextMinute(date: Date): Date {
   return new Date((Math.floor(date.getTime() / millisecondsInMinute) + 1) * millisecondsInMinute);

@@ -1,4 +1,4 @@
-import { formatClockTime, formatDate } from '../dateFormat';
+import { abbreviateName, formatClockTime, formatDate } from '../dateFormat';
 import { shiftDay, toClockTime, toDayKey } from '../days';
 import type { ClockTime, DayKey, DeviceLocale, Reminder, Schedule, Weekday } from '../model';
 import { formatCount } from '../text';
@@ -27,7 +27,7 @@ function describeWeekdays(mask: number, weekStart: Weekday): string {
     NAMED_MASKS[mask] ??
     listWeekdays(weekStart)
       .filter((weekday) => hasWeekday(mask, weekday))
-      .map((weekday) => WEEKDAY_NAMES[weekday].slice(0, 3))
+      .map((weekday) => abbreviateName(WEEKDAY_NAMES[weekday]))
       .join(', ')
   );
 }

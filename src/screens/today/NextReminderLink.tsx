@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LinkButton } from '@/components/LinkButton';
-import { formatClockTime } from '@/domain/dateFormat';
+import { abbreviateName, formatClockTime } from '@/domain/dateFormat';
 import { getWeekday, toClockTime, toDayKey } from '@/domain/days';
 import { WEEKDAY_NAMES } from '@/domain/weekdays';
 import { useNextReminder } from '@/features/reminders/useNextReminder';
@@ -32,7 +32,7 @@ export function NextReminderLink(): ReactNode {
 
   const dayKey = toDayKey(next.fireAt);
   const time = formatClockTime(toClockTime(next.fireAt), format);
-  const weekday = WEEKDAY_NAMES[getWeekday(dayKey)].slice(0, 3);
+  const weekday = abbreviateName(WEEKDAY_NAMES[getWeekday(dayKey)]);
   const label = dayKey === today ? `Next at ${time}` : `Next at ${time} ${weekday}`;
   return <LinkButton label={label} icon="notifications-outline" onPress={openReminders} />;
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatDate } from '@/domain/dateFormat';
+import { abbreviateName, formatDate } from '@/domain/dateFormat';
 import { getWeekday, shiftDay } from '@/domain/days';
 import { findGoalForDay } from '@/domain/goals';
 import { EMPTY_INTAKE } from '@/domain/intake';
@@ -44,7 +44,7 @@ function EarlierDays({ today }: { today: DayKey }): ReactNode {
         key={dayKey}
         dayKey={dayKey}
         name={formatDate(dayKey, 'medium', today, format)}
-        shortName={WEEKDAY_NAMES[getWeekday(dayKey)].slice(0, 3)}
+        shortName={abbreviateName(WEEKDAY_NAMES[getWeekday(dayKey)])}
         progress={getDayProgress(intake, findGoalForDay(goals, dayKey), format.unit)}
         color="secondaryText"
       />

@@ -1,4 +1,11 @@
-import { getClockTime, getDayKey, getNextMidnight, shiftDay, toTimestamp } from '@/domain/days';
+import {
+  getClockTime,
+  getDayKey,
+  shiftDay,
+  toDayKey,
+  toLocalDate,
+  toTimestamp,
+} from '@/domain/days';
 import { setTimeZone } from '../../support/clock';
 
 test.each([
@@ -37,5 +44,5 @@ test.each([
 ])('in %s, the day after %s starts at %s', (timeZone, now, expected) => {
   setTimeZone(timeZone);
 
-  expect(getNextMidnight(new Date(now))).toEqual(new Date(expected));
+  expect(toLocalDate(shiftDay(toDayKey(new Date(now)), 1))).toEqual(new Date(expected));
 });

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { getNextMidnight, toDayKey } from '@/domain/days';
+import { shiftDay, toDayKey, toLocalDate } from '@/domain/days';
 import { deleteEntry } from '@/store/entries';
 import { selectCurrentStreak, selectQuickAmountsMl, selectTodayEntries } from '@/store/selectors';
 import { undoNewestChange } from '@/store/undo';
@@ -27,7 +27,7 @@ const EVENTS = {
     }
   },
   async passMidnight() {
-    setNow(getNextMidnight(new Date()).getTime() - 1);
+    setNow(toLocalDate(shiftDay(toDayKey(new Date()), 1)).getTime() - 1);
     await jest.advanceTimersByTimeAsync(60_000);
   },
   async changeTimeZone(app, { timeZone }) {
