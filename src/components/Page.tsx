@@ -1,21 +1,23 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/theme/metrics';
 import { PageFrame, usePageLayout } from './PageFrame';
+import { useTabScrollRef } from './useTabScrollRef';
 
 interface PageProps {
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
 /** A tab's scrolling content. */
 export function Page({ scrollRef, children }: PageProps): ReactNode {
   const { column, paddingTop, paddingBottom } = usePageLayout();
+  const ref = useTabScrollRef(scrollRef);
   return (
     <PageFrame>
       <ScrollView
-        ref={scrollRef}
+        ref={ref}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[column, styles.content, { paddingTop, paddingBottom }]}
       >

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
@@ -12,6 +17,8 @@ const DELETE_DISTANCE = 96;
 /** A flick counts as the distance that it would cover in this many seconds. */
 const FLICK_PROJECTION_S = 0.04;
 const SLIDE_TIMING = { duration: 160 };
+/** A deleted item that is still mounted by then was restored before its list reloaded. */
+const UNMOUNT_TIMEOUT_MS = 1000;
 
 interface SwipeToDeleteProps {
   /** Resolves to `false` if the item still exists, which slides it back. */
@@ -25,7 +32,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   async function deleteItem(): Promise<void> {
-    if (!(await onDelete())) offset.set(withTiming(0, SLIDE_TIMING));
+    const isDeleted = await onDelete();
+    offset.set(withDelay(isDeleted ? UNMOUNT_TIMEOUT_MS : 0, withTiming(0, SLIDE_TIMING)));
   }
 
   const pan = Gesture.Pan()

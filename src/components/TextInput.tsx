@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, type RefCallback, use } from 'react';
 import { TextInput as NativeTextInput, StyleSheet, type TextInputProps } from 'react-native';
 import { usePalette } from '@/theme/styles';
 import { type TextVariant, TYPE_SCALE } from '@/theme/typography';
@@ -15,7 +15,7 @@ export function TextInput({
   variant,
   style,
   ...props
-}: TextInputProps & { variant: TextVariant }): ReactNode {
+}: TextInputProps & { variant: TextVariant; ref?: RefCallback<unknown> }): ReactNode {
   const palette = usePalette();
   const { SheetTextInput = BottomSheetTextInput } = useControls();
   const isInSheet = use(IsInSheetContext);

@@ -38,6 +38,13 @@ export function TabsLayout(): ReactNode {
 function TabsOverlay({ state, navigation }: BottomTabBarProps): ReactNode {
   const clearance = useTabBarClearance();
   useOpenTodayOnNotificationTap(navigation);
+
+  function selectTab(name: string): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <>
       <EdgeFade
@@ -47,11 +54,7 @@ function TabsOverlay({ state, navigation }: BottomTabBarProps): ReactNode {
         fadeHeight={2 * SPACING.xxl}
       />
       <FloatingToast />
-      <TabBar
-        tabs={TABS}
-        selectedName={state.routes[state.index]?.name}
-        onSelect={(name) => navigation.navigate(name)}
-      />
+      <TabBar tabs={TABS} selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
     </>
   );
 }

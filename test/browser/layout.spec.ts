@@ -36,3 +36,33 @@ test('the error for a future time is visible without scrolling the Entry sheet',
 
   await expect.poll(() => isUncovered(app.dialog.getByRole('alert'))).toBe(true);
 });
+
+test('Save scrolls the Entry sheet back to an invalid amount', async ({ app }) => {
+  await app.launch();
+  await app.openSheet('Custom');
+  await app.getField('Amount in ml').fill('5');
+  await app.getField('Time').fill('09:00');
+  await app.pressButton('Save');
+
+  await expect(app.getField('Amount in ml')).toBeFocused();
+  await expect.poll(() => isUncovered(app.dialog.getByRole('alert'))).toBe(true);
+});
+
+test('a press on the selected tab scrolls its page to the top', async ({ app, page }) => {
+  await app.launch();
+  await app.openTab('Profile');
+  const title = page.getByRole('heading', { name: 'Profile' });
+  await page.getByText('Your records are kept').scrollIntoViewIfNeeded();
+  await expect(title).not.toBeInViewport();
+  await app.openTab('Profile');
+
+  await expect(title).toBeInViewport();
+});
+
+test('a tap outside a sheet closes it', async ({ app, page }) => {
+  await app.launch();
+  await app.openSheet('Custom');
+  await page.getByTestId('sheet-backdrop').tap({ position: { x: 160, y: 10 } });
+
+  await expect(app.dialog).toBeHidden();
+});

@@ -1,6 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { ControlsContext } from '@/components/controls';
+import { IsInSheetContext, TextInput } from '@/components/TextInput';
 import { PHONE_CONTROLS } from '../../platform/controls/controls';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ BottomSheetTextInput: 'BottomSheetTextInput' }));
@@ -8,8 +10,14 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 
 const SHEET_OPEN_DURATION_MS = 260;
 
-test("SheetTextInput passes its props to the sheet library's input", () => {
-  render(<PHONE_CONTROLS.SheetTextInput value="250" />);
+test("a text input in a sheet is the sheet library's input", () => {
+  render(
+    <ControlsContext value={PHONE_CONTROLS}>
+      <IsInSheetContext value>
+        <TextInput variant="body" value="250" />
+      </IsInSheetContext>
+    </ControlsContext>,
+  );
   expect(screen.toJSON()).toMatchObject({ type: BottomSheetTextInput, props: { value: '250' } });
 });
 

@@ -3,12 +3,7 @@ import { setNow } from '../support/clock';
 import { buildEntry } from '../support/records';
 import { launchApp, openLink, renderApp } from './support/app';
 import { chooseOption, pickTime, pressButton, submitForm, typeText } from './support/interactions';
-import {
-  getButton,
-  listAccessibleNames,
-  listNamesByTestId,
-  listToastMessages,
-} from './support/queries';
+import { listAccessibleNames, listNamesByTestId, listToastMessages } from './support/queries';
 
 const listTimeChips = () =>
   listAccessibleNames(within(screen.getByLabelText('When')).getAllByRole('radio'));
@@ -37,6 +32,13 @@ describe('Keep as a button', () => {
     expect(await listButtonAmounts()).toEqual([150, 250, 620, 500]);
   });
 
+  test('can put a replaced button back', async () => {
+    await keepAmount();
+    await pressButton('Replace 350 ml');
+    await pressButton('Put 350 back');
+    expect(await listButtonAmounts()).toEqual([150, 250, 350, 500]);
+  });
+
   test('changes nothing if the question is cancelled', async () => {
     await keepAmount();
     await pressButton('Cancel');
@@ -47,7 +49,7 @@ describe('Keep as a button', () => {
     await launchApp({ unit: 'oz' });
     await pressButton('Custom');
     await typeText('Amount in fl oz', '8.5');
-    expect(getButton('Has a button')).toBeDisabled();
+    expect(screen.getByText('Has a button')).toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { setNow } from '../support/clock';
 import { buildEntry, buildFixedReminder } from '../support/records';
 import { readTables } from '../unit/readTables';
 import { launchApp, openLink, pressNextNotification, resumeApp } from './support/app';
-import { advanceTime, pickTime, pressButton, submitForm, typeText } from './support/interactions';
+import {
+  advanceTime,
+  pickTime,
+  pressButton,
+  submitForm,
+  typeText,
+  waitForSheetAnimation,
+} from './support/interactions';
 import { getButton, listToastMessages, queryButton, queryHeading } from './support/queries';
 
 const getAmountInput = () => screen.getByLabelText('Amount in ml');
@@ -113,4 +121,26 @@ test('the time of an entry from before 2000 can be corrected', async () => {
   expect((await app.readContents()).entries).toMatchObject([
     { loggedAt: '1970-01-01T10:00:00.000+01:00' },
   ]);
+});
+
+test('a failed Undo cannot be retried from a sheet', async () => {
+  const app = await launchApp();
+  await pressButton(/^Add 250 ml/);
+  app.setWritesFailing(true);
+  await pressButton('Undo');
+  expect(getButton('Try again')).toBeOnTheScreen();
+  await pressButton('Custom');
+  expect(queryButton('Try again')).toBeNull();
+});
+
+test('a tap outside a sheet hides the keyboard and keeps the typed text', async () => {
+  await launchApp();
+  await pressButton('Custom');
+  await typeText('Amount in ml', '620');
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent.press(screen.getByTestId('sheet-backdrop'));
+  await waitForSheetAnimation();
+  expect(dismissKeyboard).toHaveBeenCalled();
+  expect(getAmountInput()).toHaveDisplayValue('620');
 });

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { FlatList, View } from 'react-native';
 import { IconTile } from '@/components/IconTile';
 import { PageFrame, usePageLayout } from '@/components/PageFrame';
 import { Text } from '@/components/Text';
+import { useTabScrollRef } from '@/components/useTabScrollRef';
 import type { WaterEntry } from '@/domain/model';
 import { CARD_PADDING, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
@@ -12,7 +13,7 @@ import { ENTRY_ROW_HEIGHT, EntryRow } from './EntryRow';
 const INITIAL_ROW_COUNT = 2;
 
 interface EntryListPageProps {
-  listRef?: Ref<FlatList<WaterEntry>>;
+  listRef?: RefObject<FlatList<WaterEntry> | null>;
   hasGradient?: boolean;
   /** Everything above the rows. It scrolls with them. */
   header: ReactElement;
@@ -31,10 +32,11 @@ export function EntryListPage({
   emptyMessage,
 }: EntryListPageProps): ReactNode {
   const { column, paddingTop, paddingBottom } = usePageLayout();
+  const ref = useTabScrollRef(listRef);
   return (
     <PageFrame hasGradient={hasGradient}>
       <FlatList
-        ref={listRef}
+        ref={ref}
         data={entries}
         renderItem={({ item, index }) => (
           <EntryCell entry={item} isFirst={index === 0} isLast={index === entries.length - 1} />

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type RefCallback, useState } from 'react';
 import { View } from 'react-native';
 import { ErrorText } from '@/components/FormRow';
 import { IconButton } from '@/components/IconButton';
@@ -15,6 +15,8 @@ const DIGIT_WIDTH = 33;
 interface AmountFieldProps {
   label: string;
   testID?: string;
+  /** Lets a form focus an invalid amount, which also scrolls it into view. */
+  inputRef?: RefCallback<unknown>;
   draft: AmountDraft;
   limits: AmountLimits;
   format: AmountFormat;
@@ -27,6 +29,7 @@ interface AmountFieldProps {
 export function AmountField({
   label,
   testID,
+  inputRef,
   draft,
   limits,
   format,
@@ -60,6 +63,7 @@ export function AmountField({
           style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}
         >
           <TextInput
+            ref={inputRef}
             variant="amount"
             testID={testID}
             aria-label={`${label} in ${unitLabel}`}

@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,10 +35,12 @@ interface SheetProps {
 export function Sheet({ controller, title, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { isClosing, closeSheet, removeSheet } = controller;
   const sheetRef = useRef<BottomSheet>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrollable, setIsScrollable] = useState(false);
+  const topInset = insets.top + SPACING.sm;
 
   useBackButton(closeSheet);
   const finishClosing = useEffectEvent(removeSheet);
@@ -70,15 +72,21 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
         enablePanDownToClose
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.sm}
-        backdropComponent={Backdrop}
+        topInset={topInset}
+        backdropComponent={(props) => <Backdrop {...props} onClose={closeSheet} />}
         backgroundComponent={Background}
         handleComponent={Handle}
         onClose={removeSheet}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
       >
         <View style={styles.body}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            persistentScrollbar
+            onContentSizeChange={(_: number, contentHeight: number) =>
+              setIsScrollable(topInset + contentHeight > height)
+            }
+          >
             <View style={[styles.content, { paddingBottom: footerHeight }]}>
               <View style={styles.header}>
                 <View style={styles.title}>
@@ -91,7 +99,11 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
           </BottomSheetScrollView>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: insets.bottom + SPACING.lg }]}
+            style={[
+              styles.footer,
+              isScrollable && styles.raisedFooter,
+              { paddingBottom: insets.bottom + SPACING.lg },
+            ]}
           >
             <InlineToast />
             {footer}
@@ -103,19 +115,37 @@ export function Sheet({ controller, title, footer, children }: SheetProps): Reac
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+function Backdrop({
+  onClose,
+  ...props
+}: BottomSheetBackdropProps & { onClose: () => void }): ReactNode {
+  function handlePress(): void {
+    // A tap that is meant to hide the keyboard must not discard what was typed.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}
-      onPress={absorbTouches}
+      // On Android, the library's tap gesture would receive touches through `TouchGuard`.
+      pressBehavior="none"
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
       style={[props.style, useStyles().scrim]}
-    />
+    >
+      <Pressable
+        testID="sheet-backdrop"
+        accessible={false}
+        tabIndex={-1}
+        onPress={handlePress}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 
@@ -157,4 +187,5 @@ const useStyles = createStyleHook((palette) => ({
     paddingTop: SPACING.md,
     backgroundColor: palette.card,
   },
+  raisedFooter: { boxShadow: `0 -1px 0 ${palette.outline}, 0 -6px 12px ${palette.cardShadow}` },
 }));

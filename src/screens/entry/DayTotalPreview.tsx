@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { describeDay } from '@/domain/dateFormat';
@@ -30,7 +30,9 @@ export function DayTotalPreview({
   const format = useDisplayFormat();
   const today = useAppState((state) => state.today);
   const goal = useAppState((state) => findGoalForDay(state.goals, dayKey));
-  const storedTotal = useReport(readDayTotal, dayKey, { isPaused: isSubmitted }).report;
+  const { report } = useReport(readDayTotal, dayKey);
+  const [storedTotal, setStoredTotal] = useState(report);
+  if (!isSubmitted && storedTotal !== report) setStoredTotal(report);
   if (amountMl === null || storedTotal?.dayKey !== dayKey) return null;
 
   const replacedMl = editedEntry?.dayKey === dayKey ? editedEntry.amountMl : 0;

@@ -106,6 +106,7 @@ export function EntryForm({ setup, initialAmountMl }: EntryFormProps): ReactNode
       <AmountField
         testID="entry-amount"
         label="Amount"
+        inputRef={(input) => amount.field.ref(input)}
         draft={amount.field.value}
         limits={ENTRY_LIMITS}
         format={format}

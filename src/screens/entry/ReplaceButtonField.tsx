@@ -7,22 +7,21 @@ import { Touchable } from '@/components/Touchable';
 import { formatAmount, formatAmountValue } from '@/domain/amounts';
 import { useSubmitOnce } from '@/features/forms/useSubmitOnce';
 import { Vessel } from '@/features/vessels/Vessel';
-import { useAppState, useDisplayFormat, useRuntime } from '@/store/hooks';
-import { replaceQuickAmount } from '@/store/quickAmounts';
+import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { selectQuickAmountsMl } from '@/store/selectors';
 import { GRID_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 
 interface ReplaceButtonFieldProps {
-  newMl: number;
+  /** Resolves to `false` if the write failed. */
+  onReplace: (oldMl: number) => Promise<boolean>;
   /** Called after a replacement and on Cancel. */
   onFinish: () => void;
 }
 
-/** Asks which quick amount `newMl` replaces. */
-export function ReplaceButtonField({ newMl, onFinish }: ReplaceButtonFieldProps): ReactNode {
+/** Asks which quick amount to replace. */
+export function ReplaceButtonField({ onReplace, onFinish }: ReplaceButtonFieldProps): ReactNode {
   const styles = useStyles();
-  const runtime = useRuntime();
   const format = useDisplayFormat();
   const amountsMl = useAppState(selectQuickAmountsMl);
   const submitOnce = useSubmitOnce(onFinish);
@@ -36,7 +35,7 @@ export function ReplaceButtonField({ newMl, onFinish }: ReplaceButtonFieldProps)
           <Touchable
             key={amountMl}
             label={`Replace ${formatAmount(amountMl, format)}`}
-            onPress={() => submitOnce(() => replaceQuickAmount(runtime, amountMl, newMl))}
+            onPress={() => submitOnce(() => onReplace(amountMl))}
             style={styles.button}
           >
             <Vessel amountMl={amountMl} height={42} color="accent" />
