@@ -11,6 +11,7 @@ import { createBrowserScheduler } from './browserScheduler';
 import { createDevHandles } from './handles';
 import { suppressClicksAfterDrags } from './mouseDrags';
 import { PreviewOverlay } from './overlay/PreviewOverlay';
+import { reportLayoutOnMove } from './reportLayoutOnMove';
 import { createStorageHandles } from './storageHandles';
 
 const database = createBrowserDatabase();
@@ -47,4 +48,5 @@ function Preview(): ReactNode {
 // Detaches hidden tabs, which is the default on phones.
 enableScreens();
 suppressClicksAfterDrags();
+reportLayoutOnMove();
 registerRootComponent(Preview);

@@ -1,3 +1,4 @@
+import { buildEntry } from '../support/records';
 import { expect, PHONES, test } from './support/fixtures';
 import { getCenter, isUncovered } from './support/geometry';
 
@@ -66,4 +67,18 @@ test.describe('on the usual phone, without scrolling', () => {
 
     expect(await isUncovered(app.entryRows)).toBe(true);
   });
+});
+
+test('a list of 500 drinks stays virtualized after a quick add', async ({ app, page }) => {
+  const entries = Array.from({ length: 500 }, (_, index) =>
+    buildEntry(100, `2027-01-21T09:00:00.${100 + index}+01:00`),
+  );
+  await app.launch({ entries });
+  await page.getByTestId('entry-row').nth(17).waitFor();
+  await app.finishTransitions();
+  await app.pressButton('Add 250 ml');
+  await page.getByTestId('toast').waitFor();
+  await page.getByTestId('toast').waitFor({ state: 'hidden' });
+
+  expect(await page.getByTestId('entry-row').count()).toBeLessThan(50);
 });
