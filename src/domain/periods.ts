@@ -25,7 +25,10 @@ export function getMonthStart(dayKey: DayKey): DayKey {
 }
 
 export function getMonthRange(dayKey: DayKey): DayRange {
-  return { firstDay: getMonthStart(dayKey), lastDay: toDayKey(lastDayOfMonth(toLocalDate(dayKey))) };
+  return {
+    firstDay: getMonthStart(dayKey),
+    lastDay: toDayKey(lastDayOfMonth(toLocalDate(dayKey))),
+  };
 }
 
 /** The day, week, month or year that contains `dayKey`. */
