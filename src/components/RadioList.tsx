@@ -40,15 +40,21 @@ export function RadioList<Value>({
                 </Text>
               )}
             </View>
-            <Icon
-              name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-              size={24}
-              color={isSelected ? 'accent' : 'secondaryText'}
-            />
+            <RadioMark isSelected={isSelected} />
           </Touchable>
         );
       })}
     </View>
+  );
+}
+
+export function RadioMark({ isSelected }: { isSelected: boolean }): ReactNode {
+  return (
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size={24}
+      color={isSelected ? 'accent' : 'secondaryText'}
+    />
   );
 }
 

@@ -11,8 +11,12 @@ export function toDayKey(date: Date): DayKey {
   return formatISO(date, { representation: 'date' });
 }
 
+export function getMinuteOfDay(date: Date): number {
+  return date.getHours() * 60 + date.getMinutes();
+}
+
 export function toClockTime(date: Date): ClockTime {
-  return formatMinuteOfDay(date.getHours() * 60 + date.getMinutes());
+  return formatMinuteOfDay(getMinuteOfDay(date));
 }
 
 export function toTimestamp(date: Date): Timestamp {

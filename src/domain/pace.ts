@@ -1,5 +1,6 @@
 import { minutesInDay } from 'date-fns/constants';
 import { convertFromMl, ENTRY_LIMITS, toResolutionSteps } from './amounts';
+import { getMinuteOfDay } from './days';
 import type { Unit } from './model';
 import type { DayProgress } from './progress';
 import type { QuietHours } from './reminders/quietHours';
@@ -10,7 +11,7 @@ const DEFAULT_NIGHT: QuietHours = { startMinute: 22 * 60, endMinute: 7 * 60 };
 /** How much of today's time outside quiet hours has passed, from 0 to 1. */
 export function getElapsedDayFraction(now: Date, quietHours: QuietHours | null): number {
   const night = quietHours ?? DEFAULT_NIGHT;
-  const elapsedMinutes = countActiveMinutes(now.getHours() * 60 + now.getMinutes(), night);
+  const elapsedMinutes = countActiveMinutes(getMinuteOfDay(now), night);
   return elapsedMinutes / countActiveMinutes(minutesInDay, night);
 }
 

@@ -15,6 +15,18 @@ export function updateSettings(runtime: Runtime, changes: Partial<Settings>): Pr
   });
 }
 
+/** For a change that the user did not make. It applies at once, and a failed write is only logged. */
+export async function updateSettingsSilently(
+  { logger, repository, store }: Runtime,
+  operation: string,
+  changes: Partial<Settings>,
+): Promise<void> {
+  store.setState(({ settings }) => ({ settings: { ...settings, ...changes } }));
+  await repository.preferences
+    .updateSettings(changes)
+    .catch((error) => logger.logError(operation, error));
+}
+
 export function updateProfile(
   runtime: Runtime,
   changes: Partial<Pick<Profile, 'name' | 'avatarColor'>>,

@@ -1,5 +1,5 @@
 import { applyEntryChange, type EntryChange } from '@/domain/entries';
-import { findGoalForDay, isGoalMet } from '@/domain/goals';
+import { findGoalForDay } from '@/domain/goals';
 import { type Intake, sumEntries } from '@/domain/intake';
 import type {
   DayKey,
@@ -78,7 +78,7 @@ export function selectTodayProgress(state: AppState): DayProgress {
 }
 
 export function selectIsTodayMet(state: AppState): boolean {
-  return isGoalMet(selectTodayIntake(state), selectTodayGoal(state));
+  return selectTodayProgress(state).isMet;
 }
 
 export function selectCurrentStreak(state: AppState): number {

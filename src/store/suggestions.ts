@@ -1,5 +1,6 @@
 import { includesAmount } from '@/domain/amounts';
 import { findUsualAmount } from '@/domain/preferredAmounts';
+import { updateSettingsSilently } from './preferences';
 import type { Runtime } from './runtime';
 import { selectAmountUsage, selectQuickAmountsMl, selectUnit } from './selectors';
 import type { AppState } from './state';
@@ -11,13 +12,7 @@ export function selectAmountToSuggest(state: AppState): number | null {
   return includesAmount(selectQuickAmountsMl(state), usualMl, selectUnit(state)) ? null : usualMl;
 }
 
-/** A failure shows no error: the user asked for no change, and the suggestion only appears again. */
-export async function recordSuggestion(
-  { logger, repository, store }: Runtime,
-  suggestedAmountMl: number,
-): Promise<void> {
-  store.setState(({ settings }) => ({ settings: { ...settings, suggestedAmountMl } }));
-  await repository.preferences
-    .updateSettings({ suggestedAmountMl })
-    .catch((error) => logger.logError('recordSuggestion', error));
+/** After a failed write, the suggestion appears again at the next launch. */
+export function recordSuggestion(runtime: Runtime, suggestedAmountMl: number): Promise<void> {
+  return updateSettingsSilently(runtime, 'recordSuggestion', { suggestedAmountMl });
 }

@@ -23,3 +23,11 @@ export const MAX_FONT_SCALE = 2;
 export const GRID_MAX_FONT_SCALE = 1.2;
 /** Widens a cell of a seven-column grid to `MIN_TOUCH_SIZE` on the narrowest phone. */
 export const GRID_HIT_SLOP = { left: 4, right: 4 } as const;
+
+export function getPageContentWidth(windowWidth: number): number {
+  return Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * PAGE_PADDING;
+}
+
+export function getCardContentWidth(windowWidth: number): number {
+  return getPageContentWidth(windowWidth) - 2 * CARD_PADDING;
+}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CARD_PADDING, MAX_CONTENT_WIDTH, PAGE_PADDING, SPACING } from '@/theme/metrics';
+import { getCardContentWidth, SPACING } from '@/theme/metrics';
 import type { BarAction } from './BarTargets';
 import {
   type Bar,
@@ -48,8 +48,7 @@ export function BarChart({
   const [selectedName, setSelectedName] = useState<string | null>(null);
 
   // Computed rather than measured, so the chart appears in the same frame as its figures.
-  const cardWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING);
-  const plotWidth = cardWidth - VALUE_AXIS_WIDTH;
+  const plotWidth = getCardContentWidth(windowWidth) - VALUE_AXIS_WIDTH;
   const scrollingSlotWidth = canScroll ? getScrollingSlotWidth(bars.length, plotWidth) : null;
   const ticks = listAxisTicks(
     Math.max(...bars.map(({ value, target }) => Math.max(value, target ?? 0))),

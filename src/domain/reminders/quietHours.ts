@@ -1,4 +1,4 @@
-import { getNextMinute, toMinuteOfDay, wrapMinuteOfDay } from '../days';
+import { getMinuteOfDay, getNextMinute, toMinuteOfDay, wrapMinuteOfDay } from '../days';
 import type { Settings } from '../model';
 
 /** Minutes from midnight. The start is inclusive, the end exclusive, and they may span midnight. */
@@ -26,7 +26,7 @@ export function isQuietMinute(minuteOffset: number, quietHours: QuietHours | nul
 }
 
 export function isQuietTime(date: Date, quietHours: QuietHours | null): boolean {
-  return isQuietMinute(date.getHours() * 60 + date.getMinutes(), quietHours);
+  return isQuietMinute(getMinuteOfDay(date), quietHours);
 }
 
 /** The first time at or after `date` that is outside quiet hours. */

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { describeDay } from '@/domain/dateFormat';
-import { findGoalForDay } from '@/domain/goals';
 import { replaceInIntake } from '@/domain/intake';
 import type { DayKey, WaterEntry } from '@/domain/model';
-import { formatProgress, getDayProgress } from '@/domain/progress';
+import { formatProgress } from '@/domain/progress';
 import { DropGlyph } from '@/features/drop/DropGlyph';
+import { useDayProgress } from '@/features/reports/useDayProgress';
 import { readDayTotal } from '@/queries/entries';
 import { useReport } from '@/queries/useReport';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
@@ -29,18 +29,14 @@ export function DayTotalPreview({
 }: DayTotalPreviewProps): ReactNode {
   const format = useDisplayFormat();
   const today = useAppState((state) => state.today);
-  const goal = useAppState((state) => findGoalForDay(state.goals, dayKey));
+  const getProgress = useDayProgress();
   const { report } = useReport(readDayTotal, dayKey);
   const [storedTotal, setStoredTotal] = useState(report);
   if (!isSubmitted && storedTotal !== report) setStoredTotal(report);
   if (amountMl === null || storedTotal?.dayKey !== dayKey) return null;
 
   const replacedMl = editedEntry?.dayKey === dayKey ? editedEntry.amountMl : 0;
-  const progress = getDayProgress(
-    replaceInIntake(storedTotal, replacedMl, amountMl),
-    goal,
-    format.unit,
-  );
+  const progress = getProgress(dayKey, replaceInIntake(storedTotal, replacedMl, amountMl));
   return (
     <View style={styles.row}>
       <DropGlyph height={20} fraction={progress.fraction} />

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod/v3';
 import { ENTRY_LIMITS } from '@/domain/amounts';
+import { parseDayKey } from '@/domain/dayInput';
 import { MessageSheet } from '@/features/sheet/MessageSheet';
 import { NEW_ENTRY_SETUP, readEntryFormSetup } from '@/queries/entries';
 import { useReport } from '@/queries/useReport';
@@ -11,7 +12,7 @@ import { EntryForm } from './EntryForm';
 /** A link can carry any text, so an invalid parameter counts as absent. */
 const PARAMS_SCHEMA = z.object({
   id: z.string().optional().catch(undefined),
-  day: z.string().date().optional().catch(undefined),
+  day: z.unknown().transform(parseDayKey),
   amountMl: z.coerce
     .number()
     .int()

@@ -11,7 +11,7 @@ import { GRID_MAX_FONT_SCALE, SPACING } from '@/theme/metrics';
 import { CalendarCell, COLUMN_PERCENT, DisabledCalendarCell } from './CalendarCell';
 import { CalendarLegend } from './CalendarLegend';
 import { canOpenSubtotal, type HistoryViewProps } from './historyView';
-import { useDayProgress } from './useDayProgress';
+import { useDayProgress } from '@/features/reports/useDayProgress';
 
 export function Calendar({ report, onOpen }: HistoryViewProps): ReactNode {
   const format = useDisplayFormat();

@@ -6,7 +6,7 @@ import { EMPTY_INTAKE } from '@/domain/intake';
 import { formatProgress } from '@/domain/progress';
 import type { HistoryReport } from '@/queries/history';
 import { useDisplayFormat } from '@/store/hooks';
-import { useDayProgress } from './useDayProgress';
+import { useDayProgress } from '@/features/reports/useDayProgress';
 
 export function DayHeading({ report }: { report: HistoryReport }): ReactNode {
   const format = useDisplayFormat();

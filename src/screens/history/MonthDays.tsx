@@ -5,7 +5,7 @@ import { describeProgress } from '@/domain/progress';
 import { useDisplayFormat } from '@/store/hooks';
 import { canOpenSubtotal, type HistoryViewProps } from './historyView';
 import { TotalRows } from './TotalRows';
-import { useDayProgress } from './useDayProgress';
+import { useDayProgress } from '@/features/reports/useDayProgress';
 
 /** The month's days, latest first. */
 export function MonthDays({ report, onOpen }: HistoryViewProps): ReactNode {

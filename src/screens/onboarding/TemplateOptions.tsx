@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
+import { RadioMark } from '@/components/RadioList';
 import { Touchable } from '@/components/Touchable';
 import { describeSchedule, type ScheduleDescription } from '@/domain/reminders/descriptions';
 import { getScheduleLabel, ScheduleText } from '@/features/reminders/ScheduleText';
@@ -59,11 +60,7 @@ function TemplateOption({
 }: TemplateOptionProps): ReactNode {
   const mark = (
     <View style={styles.mark}>
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'accent' : 'secondaryText'}
-      />
+      <RadioMark isSelected={isSelected} />
     </View>
   );
   return (

@@ -11,14 +11,7 @@ import { getQuietHours, isQuietMinute } from '@/domain/reminders/quietHours';
 import { listFiringMinutes } from '@/domain/reminders/schedule';
 import { formatCount } from '@/domain/text';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
-import {
-  CARD_PADDING,
-  MAX_CONTENT_WIDTH,
-  MAX_FONT_SCALE,
-  PAGE_PADDING,
-  RADIUS,
-  SPACING,
-} from '@/theme/metrics';
+import { getCardContentWidth, MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/metrics';
 import { createStyleHook } from '@/theme/styles';
 import { SilencingNote } from './SilencingNote';
 
@@ -85,7 +78,7 @@ export function FiringTimes({ schedule }: { schedule: Schedule }): ReactNode {
 
 function useColumnCount(uses24HourClock: boolean): number {
   const { width, fontScale } = useWindowDimensions();
-  const listWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * (PAGE_PADDING + CARD_PADDING);
+  const listWidth = getCardContentWidth(width);
   const columnWidth = MIN_COLUMN_WIDTH[uses24HourClock ? 'with24Hours' : 'with12Hours'];
   return Math.max(2, Math.floor(listWidth / (columnWidth * Math.min(fontScale, MAX_FONT_SCALE))));
 }

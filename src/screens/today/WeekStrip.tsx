@@ -5,12 +5,12 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { abbreviateName, formatDate } from '@/domain/dateFormat';
 import { getWeekday, shiftDay } from '@/domain/days';
-import { findGoalForDay } from '@/domain/goals';
 import { EMPTY_INTAKE } from '@/domain/intake';
 import type { DayKey } from '@/domain/model';
-import { type DayProgress, describeProgress, getDayProgress } from '@/domain/progress';
+import { type DayProgress, describeProgress } from '@/domain/progress';
 import { WEEKDAY_NAMES } from '@/domain/weekdays';
 import { DropGlyph } from '@/features/drop/DropGlyph';
+import { useDayProgress } from '@/features/reports/useDayProgress';
 import { useAppState, useDisplayFormat } from '@/store/hooks';
 import { selectTodayProgress } from '@/store/selectors';
 import { RECENT_DAY_COUNT } from '@/store/today';
@@ -33,7 +33,7 @@ export function WeekStrip(): ReactNode {
 
 function EarlierDays({ today }: { today: DayKey }): ReactNode {
   const totals = useAppState((state) => state.recentDayTotals);
-  const goals = useAppState((state) => state.goals);
+  const getProgress = useDayProgress();
   const format = useDisplayFormat();
 
   return Array.from({ length: RECENT_DAY_COUNT }, (_, index) => {
@@ -45,7 +45,7 @@ function EarlierDays({ today }: { today: DayKey }): ReactNode {
         dayKey={dayKey}
         name={formatDate(dayKey, 'medium', today, format)}
         shortName={abbreviateName(WEEKDAY_NAMES[getWeekday(dayKey)])}
-        progress={getDayProgress(intake, findGoalForDay(goals, dayKey), format.unit)}
+        progress={getProgress(dayKey, intake)}
         color="secondaryText"
       />
     );

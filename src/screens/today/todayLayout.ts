@@ -1,5 +1,5 @@
 import { ENTRY_ROW_HEIGHT } from '@/features/entries/EntryRow';
-import { MAX_CONTENT_WIDTH, PAGE_PADDING } from '@/theme/metrics';
+import { getPageContentWidth } from '@/theme/metrics';
 
 export const SECTION_GAP = 10;
 export const CARD_TOP_PADDING = 16;
@@ -61,7 +61,7 @@ export function getTodayLayout(
   if (freeHeight - LIST_PREVIEW_HEIGHT >= DROP_HEIGHTS.preferred) freeHeight -= LIST_PREVIEW_HEIGHT;
 
   return {
-    contentWidth: Math.min(width, MAX_CONTENT_WIDTH) - 2 * PAGE_PADDING,
+    contentWidth: getPageContentWidth(width),
     dropAreaHeight: Math.floor(Math.min(Math.max(freeHeight, DROP_HEIGHTS.min), DROP_HEIGHTS.max)),
     hasWeekStrip,
     isButtonGrid,

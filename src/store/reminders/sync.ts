@@ -1,6 +1,7 @@
 import type { PermissionStatus } from '@/domain/model';
 import { buildReminderPlan } from '@/domain/reminders/plan';
 import { getQuietHours } from '@/domain/reminders/quietHours';
+import { updateSettingsSilently } from '../preferences';
 import type { Runtime } from '../runtime';
 import type { AppState } from '../state';
 import { hasDayChanged } from '../today';
@@ -71,14 +72,11 @@ async function runSync(runtime: Runtime): Promise<void> {
 }
 
 async function refreshPermission(runtime: Runtime): Promise<PermissionStatus> {
-  const { logger, repository, scheduler, store } = runtime;
+  const { scheduler, store } = runtime;
   const permission = await callScheduler(() => scheduler.getPermission());
   if (permission !== store.getState().settings.permission) {
-    store.setState(({ settings }) => ({ settings: { ...settings, permission } }));
     // The column only caches the system's answer, which is read again at the next launch.
-    await repository.preferences
-      .updateSettings({ permission })
-      .catch((error) => logger.logError('savePermission', error));
+    await updateSettingsSilently(runtime, 'savePermission', { permission });
   }
   return permission;
 }
